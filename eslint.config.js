@@ -1,0 +1,104 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Directories of src/ by layer. A directory imports only from its own layer and those below. */
+const LAYERS = [
+  ['app'],
+  ['launch', 'recording', 'scripts', 'settings', 'takes'],
+  ['components', 'services', 'storage'],
+  ['i18n', 'theme'],
+  ['analysis', 'prompter'],
+  ['lib'],
+].map((directories) => directories.map((directory) => `./src/${directory}`));
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run downward. See docs/architecture.md.',
+}));
+
+const RAW_COLOR = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()|\\[#[0-9a-fA-F]{3,8}\\]/]',
+  message: 'Use a role from src/theme/roles.ts instead of a color literal.',
+};
+
+const ENVIRONMENT_SWITCHES = [
+  "Identifier[name='__DEV__']",
+  "MemberExpression[object.name='process'][property.name='env']",
+  "BinaryExpression[left.property.name='OS'][right.value='web']",
+].map((selector) => ({
+  selector,
+  message: 'src/ has no environment switch. Pass the difference in through Services.',
+}));
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'dev/public', 'ios', 'android', 'screenshots'] },
+  expoConfig,
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/consistent-type-imports': 'error' },
+  },
+  {
+    files: ['tailwind.config.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: './src', from: ['./dev', './test'] },
+            { target: LAYERS.flat(), from: './src/device', message: 'Use Services.' },
+          ],
+        },
+      ],
+      'no-restricted-syntax': ['error', RAW_COLOR, ...ENVIRONMENT_SWITCHES],
+    },
+  },
+  {
+    files: ['src/theme/roles.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...ENVIRONMENT_SWITCHES] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/components/ui/**', ...TEST_FILES],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal', 'Pressable', 'Text', 'TextInput', 'TouchableOpacity'],
+          message: 'Use a primitive from src/components/ui.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{analysis,prompter,lib}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[^.]', message: 'Pure modules import no package.' }] },
+      ],
+    },
+  },
+]);
