@@ -97,7 +97,14 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^[^.]', message: 'Pure modules import no package.' }] },
+        {
+          patterns: [
+            {
+              regex: '^(@?react|@?expo|nativewind|zustand)',
+              message: 'Pure modules import no framework.',
+            },
+          ],
+        },
       ],
     },
   },

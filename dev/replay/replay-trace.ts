@@ -1,0 +1,60 @@
+import { createAnalyzer, type SampleResult } from '../../src/analysis/analyzer';
+import type { CoachingEvent, Sample, TakeScores } from '../../src/analysis/types';
+import { estimateDurationMs } from '../../src/prompter/pace';
+import { parseScript } from '../../src/prompter/parse-script';
+import { createPrompter } from '../../src/prompter/prompter';
+import type { Highlight } from '../../src/storage/models';
+import { computeTakeResult } from '../../src/takes/take-result';
+import type { Trace } from './trace';
+
+export type ReplayResult = {
+  script: { lineCount: number; wordCount: number; estimatedDurationMs: number };
+  samples: Sample[];
+  coachingEvents: CoachingEvent[];
+  highlights: Highlight[];
+  take: TakeScores;
+};
+
+/** Runs recorded sensor input through the app's analyzer, prompter and summary. */
+export function replayTrace(trace: Trace): ReplayResult {
+  const { wpm, durationMs } = trace;
+  const { lines, wordCount } = parseScript(trace.script);
+  const prompter = createPrompter(lines, {
+    wpm,
+    isVisible: true,
+    isPaused: false,
+    voicePacing: false,
+  });
+  const analyzer = createAnalyzer({
+    hasMeter: trace.audioWindows !== null,
+    roles: ['director', 'sound'],
+    getPrompterStatus: prompter.getStatus,
+  });
+  prompter.start(0);
+  analyzer.startTake();
+
+  const inputs = [...trace.frames, ...(trace.audioWindows ?? [])]
+    .filter(({ tMs }) => tMs < durationMs)
+    .sort((a, b) => a.tMs - b.tMs);
+  const results: SampleResult[] = [];
+  for (const input of inputs) {
+    results.push(...analyzer.collectSamples(input.tMs));
+    if (!('face' in input)) analyzer.addAudioWindow(input);
+    else analyzer.addFrame(input.face === null ? null : { ...input, box: input.face });
+  }
+  results.push(...analyzer.finishTake(durationMs));
+
+  const samples = results.map(({ sample }) => sample);
+  const { scores, highlights } = computeTakeResult(samples, durationMs, trace.script);
+  return {
+    script: {
+      lineCount: lines.length,
+      wordCount,
+      estimatedDurationMs: Math.round(estimateDurationMs(wordCount, wpm)),
+    },
+    samples,
+    coachingEvents: results.flatMap(({ events }) => events),
+    highlights,
+    take: scores,
+  };
+}
