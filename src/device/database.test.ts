@@ -1,0 +1,46 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { NewerDatabaseError } from '../storage/migrations';
+import { openRepository } from './database';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+/** Makes the next open return an empty database of `schemaVersion`. */
+function prepareDatabase(schemaVersion) {
+  const database = {
+    execAsync: jest.fn(async () => {}),
+    getAllAsync: async (sql) =>
+      sql.includes('user_version') ? [{ user_version: schemaVersion }] : [],
+    withTransactionAsync: (task) => task(),
+    closeAsync: jest.fn(async () => {}),
+  };
+  openDatabaseAsync.mockResolvedValueOnce(database);
+  return database;
+}
+
+it('keeps the connection of a working database open', async () => {
+  const database = prepareDatabase(0);
+  await openRepository();
+  expect(database.closeAsync).not.toHaveBeenCalled();
+});
+
+it('rejects a newer database without writing to it', async () => {
+  const database = prepareDatabase(999);
+  await expect(openRepository()).rejects.toThrow(NewerDatabaseError);
+  expect(database.execAsync).not.toHaveBeenCalled();
+});
+
+it('closes the connection after a failed migration', async () => {
+  const database = prepareDatabase(0);
+  database.execAsync.mockRejectedValue(new Error('disk I/O error'));
+  await expect(openRepository()).rejects.toThrow('disk I/O error');
+  expect(database.closeAsync).toHaveBeenCalledTimes(1);
+});
+
+it('opens on a retry after a failure', async () => {
+  openDatabaseAsync.mockRejectedValueOnce(new Error('unable to open database file'));
+  await expect(openRepository()).rejects.toThrow();
+  prepareDatabase(0);
+  const repository = await openRepository();
+  expect(await repository.listScripts(10)).toEqual([]);
+});

@@ -1,0 +1,30 @@
+import { Platform } from 'react-native';
+
+import { native } from '../../test/fakes/native';
+import { permissions } from './permissions';
+
+describe.each(['camera', 'microphone'])('%s', (name) => {
+  it.each([
+    ['not-determined', 'undetermined'],
+    ['authorized', 'granted'],
+    ['denied', 'denied'],
+    ['restricted', 'denied'],
+  ])('reports %s as %s', (nativeStatus, expectedStatus) => {
+    native.permissions[name] = nativeStatus;
+    expect(permissions.getStatus(name)).toBe(expectedStatus);
+  });
+
+  it('requests this permission alone', async () => {
+    const undetermined = { camera: 'not-determined', microphone: 'not-determined' };
+    native.permissions = { ...undetermined };
+    await permissions.request(name);
+    expect(native.permissions).toEqual({ ...undetermined, [name]: 'authorized' });
+  });
+
+  it('is denied after a first refusal on iOS, and undetermined on Android', async () => {
+    native.grantsPrompts = false;
+    await permissions.request(name);
+    const expectedStatus = Platform.select({ ios: 'denied', android: 'undetermined' });
+    expect(permissions.getStatus(name)).toBe(expectedStatus);
+  });
+});
