@@ -73,7 +73,8 @@ async function configureProfile(
         ],
       },
     ],
-    { allowHapticsAndSystemSoundsPlayback: true },
+    // iOS mutes haptics while it records audio.
+    { allowHapticsAndSystemSoundsPlayback: hasMicrophone },
   );
 
   const hasFrames = faceTracking !== null;

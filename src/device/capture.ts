@@ -18,7 +18,7 @@ async function openSession(options: CaptureOptions): Promise<CaptureSession> {
   const teardown = createTeardown();
   teardown.add(await sessionMutex.acquire());
   try {
-    // The meter starts first, so that the camera has the last word on the microphone's setup.
+    // The meter starts first, so that the camera's audio configuration overrides the meter's.
     const meter = options.hasMicrophone ? await startMeter() : null;
     teardown.add(() => meter?.stop());
 
