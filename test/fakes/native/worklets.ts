@@ -39,6 +39,8 @@ export function createSynchronizable<Value>(value: Value): FakeSynchronizable<Va
 export function copyToRuntime<Value>(value: Value): Value {
   if (value === scheduleOnRN) return value;
   if (typeof value === 'function') {
+    // `jest --coverage` makes every worklet capture its counter function.
+    if (value.name.startsWith('cov_')) return value;
     return '__initData' in value ? rebuildWorklet(value as never) : createProxy(value as never);
   }
   if (value && Object.getPrototypeOf(value) === Object.prototype) {
