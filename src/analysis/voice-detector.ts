@@ -36,12 +36,11 @@ export function createVoiceDetector(): VoiceDetector {
     addWindow(rmsDbfs) {
       windowIndex++;
       const slot = windowIndex % HISTORY_WINDOW_COUNT;
-      const isUsable =
-        rmsDbfs !== null && rmsDbfs > SILENCE_DBFS && windowIndex >= WARM_UP_WINDOW_COUNT;
-      const level = isUsable ? rmsDbfs : Infinity;
-      levels[slot] = level;
+      const isValid = rmsDbfs !== null && rmsDbfs > SILENCE_DBFS;
+      const level = isValid ? rmsDbfs : Infinity;
+      levels[slot] = windowIndex < WARM_UP_WINDOW_COUNT ? Infinity : level;
 
-      if (isUsable && level > MIN_VOICE_DBFS && level > computeBaseline() + VOICE_MARGIN_DB) {
+      if (isValid && level > MIN_VOICE_DBFS && level > computeBaseline() + VOICE_MARGIN_DB) {
         lastOnsetIndex = windowIndex;
       }
       const voiced = windowIndex - lastOnsetIndex <= HANGOVER_WINDOW_COUNT;

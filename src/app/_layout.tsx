@@ -1,1 +1,4 @@
-export { Stack as default } from 'expo-router';
+export { RootErrorBoundary as ErrorBoundary, RootLayout as default } from '../launch/root-layout';
+
+/** A deep link opens on top of the Scripts screen, so Back always has somewhere to go. */
+export const unstable_settings = { anchor: 'index' };

@@ -17,3 +17,16 @@ export function computeStandardDeviation(values: readonly number[]): number {
   const mean = computeMean(values);
   return Math.sqrt(computeMean(values.map((value) => (value - mean) ** 2)));
 }
+
+/** Splits the integer `total` into integers in proportion to the positive `weights`. */
+export function apportion(total: number, weights: readonly number[]): number[] {
+  const weightSum = computeSum(weights);
+  let cumulativeWeight = 0;
+  let assigned = 0;
+  return weights.map((weight) => {
+    cumulativeWeight += weight;
+    const share = Math.round((total * cumulativeWeight) / weightSum) - assigned;
+    assigned += share;
+    return share;
+  });
+}

@@ -7,6 +7,7 @@ const FIXED_ROLES = {
   'panel-track': '#ffffff3d',
   record: '#ff4757',
   scrim: '#00000080',
+  transparent: '#00000000',
 };
 
 const LIGHT_ROLES = {
@@ -77,3 +78,6 @@ export const ROLE_NAMES = Object.keys(LIGHT_ROLES) as Role[];
 export function getRoleVariable(role: Role): `--role-${Role}` {
   return `--role-${role}`;
 }
+
+/** For the few elements that float above the content. */
+export const FLOATING_SHADOW = '0 6px 16px #3a140038';

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EditorScreen } from '../../scripts/editor/editor-screen';
+
+export default function EditorRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditorScreen key={id} scriptId={id} />;
+}

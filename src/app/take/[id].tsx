@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ReviewScreen } from '../../takes/review/review-screen';
+
+export default function ReviewRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ReviewScreen key={id} takeId={id} />;
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONES, type Tone } from '../../theme/tones';
+import { Icon } from './icon';
+import type { IconName } from './icons';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export type NoticeProps = {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An inline message that stays for as long as its cause does. */
+export function Notice({
+  message,
+  title,
+  icon = 'info',
+  tone = 'neutral',
+  action,
+}: NoticeProps): ReactNode {
+  const { className, content } = TONES[tone];
+  return (
+    <View
+      aria-live="polite"
+      className={`flex-row items-center gap-3 rounded-tile px-3.5 ${className}`}
+    >
+      <Icon name={icon} color={content} />
+      <View className="shrink grow py-2.5">
+        {title !== undefined && (
+          <Text variant="label" color={content}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title === undefined ? 'tag' : 'caption'} color={content}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} className="min-h-11 min-w-11 justify-center">
+          <Text variant="label" color={content} className="text-center underline">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { I18n } from 'i18n-js';
+
+import type { Language } from './languages';
+import en from './locales/en.json';
+
+type Plural = { other: string };
+
+/** The shape of every table. Only English has a singular form. */
+type Table<Source> = Source extends string
+  ? string
+  : Source extends Plural
+    ? Plural
+    : { [Key in keyof Source]: Table<Source[Key]> };
+
+type KeyPath<Source> = {
+  [Key in keyof Source & string]: Source[Key] extends string | Plural
+    ? Key
+    : `${Key}.${KeyPath<Source[Key]>}`;
+}[keyof Source & string];
+
+export type TranslationKey = KeyPath<typeof en>;
+export type TranslationValues = Record<string, string | number>;
+export type Translate = (key: TranslationKey, values?: TranslationValues) => string;
+
+export const TABLES: Record<Language, Table<typeof en>> = {
+  en,
+  ko: en,
+  ja: en,
+  'zh-Hans': en,
+  'zh-Hant': en,
+};
+
+const i18n = new I18n(TABLES);
+
+i18n.pluralization.register('default', () => ['other']);
+i18n.pluralization.register('en', (_i18n, count) => [count === 1 ? 'one' : 'other']);
+
+// One pass, so that a placeholder or a `$` pattern inside a user's text stays text.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+
+export function translate(
+  language: Language,
+  key: TranslationKey,
+  values?: TranslationValues,
+): string {
+  return i18n.t(key, { ...values, locale: language });
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ROLE_ICONS } from '../components/domain-icons';
+import { Button } from '../components/ui/button';
+import { Icon } from '../components/ui/icon';
+import { IconTile } from '../components/ui/icon-tile';
+import { Text } from '../components/ui/text';
+import { useTranslation } from '../i18n/use-translation';
+
+const COACHES = [
+  { role: 'director', description: 'camera.introDirector', example: 'coaching.offCenter' },
+  { role: 'sound', description: 'camera.introSound', example: 'coaching.tooQuiet' },
+] as const;
+
+type CrewIntroductionProps = { isAsking: boolean; onContinue: () => void };
+
+/** Says why the camera and the microphone are needed, before the system asks for them. */
+export function CrewIntroduction({ isAsking, onContinue }: CrewIntroductionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="grow gap-4">
+      <View className="grow justify-center gap-3">
+        <Text variant="display" role="heading" className="px-1 pb-1">
+          {t('camera.introTitle')}
+        </Text>
+        {COACHES.map(({ role, description, example }) => (
+          <View key={role} className="flex-row gap-3.5 rounded-card bg-surface-1 p-4">
+            <IconTile icon={ROLE_ICONS[role]} tone={role} size="medium" />
+            <View className="flex-1 gap-1">
+              <Text variant="headline">{t(`roles.${role}`)}</Text>
+              <Text color="on-surface-variant">{t(description)}</Text>
+              <Text variant="label" color={role === 'sound' ? 'sound' : 'accent'}>
+                {t('common.quotation', { text: t(example) })}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      <View className="flex-row items-center justify-center gap-2 px-1">
+        <Icon name="lockSimple" size={16} color="on-surface-variant" isFilled />
+        <Text variant="caption" color="on-surface-variant" className="shrink">
+          {t('camera.introPrivacy')}
+        </Text>
+      </View>
+      <Button label={t('camera.continue')} isBusy={isAsking} onPress={onContinue} />
+    </View>
+  );
+}

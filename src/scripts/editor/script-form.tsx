@@ -1,0 +1,148 @@
+import { router, Stack } from 'expo-router';
+import { useHeaderHeight } from 'expo-router/react-navigation';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { PaceCard } from '../../components/pace-card';
+import { getCameraRoute } from '../../components/routes';
+import { Button } from '../../components/ui/button';
+import { IconButton } from '../../components/ui/icon-button';
+import { Notice, type NoticeProps } from '../../components/ui/notice';
+import { Text } from '../../components/ui/text';
+import { TextField } from '../../components/ui/text-field';
+import { useLayoutSize } from '../../components/ui/use-layout-size';
+import { formatNumber } from '../../i18n/format';
+import { useTranslation } from '../../i18n/use-translation';
+import { estimateDurationMs } from '../../prompter/pace';
+import { parseScript } from '../../prompter/parse-script';
+import { MAX_TAKE_MS } from '../../recording/limits';
+import type { Script } from '../../storage/models';
+import { MAX_BODY_LENGTH } from '../text-limits';
+import { EditorHeaderActions } from './editor-header-actions';
+import { ScriptStatistics } from './script-statistics';
+import { useScriptDraft } from './use-script-draft';
+import { useTextEdits } from './use-text-edits';
+
+const COUNTER_THRESHOLD = 0.9 * MAX_BODY_LENGTH;
+/** While typing in less than these heights, the pace card and then the statistics make room. */
+const MIN_HEIGHTS = { paceCard: 560, statistics: 300 };
+
+export function ScriptForm({ script, isStored }: { script: Script; isStored: boolean }): ReactNode {
+  const { t, language } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const [{ height }, handleLayout] = useLayoutSize();
+  const [isTyping, setIsTyping] = useState(false);
+
+  const draft = useScriptDraft(script, isStored);
+  const { title, body, wpm, status } = useStore(draft.store);
+  const edits = useTextEdits(draft);
+  const deferredBody = useDeferredValue(body);
+  const parsed = useMemo(() => parseScript(deferredBody), [deferredBody]);
+  const durationMs = estimateDurationMs(parsed.wordCount, wpm);
+
+  // Android's back button hides the keyboard without blurring the field.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+    return () => subscription.remove();
+  }, []);
+
+  async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
+    if (!(await draft.flush())) return;
+    const hasRow = draft.store.getState().status !== 'unstored';
+    router.navigate(getCameraRoute(hasRow ? draft.id : null));
+  }
+
+  function getNotice(): NoticeProps | null {
+    if (status === 'failed') {
+      const action = { label: t('common.retry'), onPress: () => void draft.flush() };
+      return { tone: 'danger', icon: 'warning', message: t('editor.saveFailed'), action };
+    }
+    if (edits.notice !== null || durationMs <= MAX_TAKE_MS) return edits.notice;
+    return { tone: 'warning', icon: 'timer', message: t('editor.tooLong') };
+  }
+
+  const notice = getNotice();
+  const isCompact = isTyping && height < MIN_HEIGHTS.paceCard;
+  const focusHandlers = { onFocus: () => setIsTyping(true), onBlur: () => setIsTyping(false) };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight - bottom}
+      style={{ flex: 1 }}
+    >
+      <Stack.Screen
+        options={{
+          headerRight: () => <EditorHeaderActions draft={draft} onSplit={edits.splitSentences} />,
+        }}
+      />
+      <View
+        className="flex-1 gap-2.5 px-4"
+        style={{ paddingBottom: bottom + 12 }}
+        onLayout={handleLayout}
+      >
+        <TextField
+          label={t('editor.titleLabel')}
+          placeholder={t('editor.titleLabel')}
+          variant="title"
+          value={title}
+          onChangeText={edits.changeTitle}
+          returnKeyType="done"
+          className="min-h-11 px-1 py-0"
+          {...focusHandlers}
+        />
+        {(!isTyping || height >= MIN_HEIGHTS.statistics) && (
+          <ScriptStatistics parsed={parsed} durationMs={durationMs} />
+        )}
+        {notice && <Notice {...notice} />}
+
+        {/* The field scrolls inside a frame that ends above the keyboard, so the caret stays visible. */}
+        <View className="flex-1 overflow-hidden rounded-card bg-surface-1">
+          <TextField
+            label={t('editor.bodyLabel')}
+            placeholder={t('editor.bodyPlaceholder')}
+            variant="reading"
+            multiline
+            value={body}
+            onChangeText={edits.changeBody}
+            className="flex-1 px-4 py-3"
+            {...focusHandlers}
+          />
+          {body.length >= COUNTER_THRESHOLD && (
+            <Text variant="tag" color="on-surface-variant" className="px-4 py-1.5 text-right">
+              {`${formatNumber(language, body.length)} / ${formatNumber(language, MAX_BODY_LENGTH)}`}
+            </Text>
+          )}
+        </View>
+
+        {!isCompact && (
+          <PaceCard
+            wpm={wpm}
+            charactersPerWord={parsed.cjk?.charactersPerWord}
+            onChange={(nextWpm) => draft.edit({ wpm: nextWpm })}
+          />
+        )}
+        <View className="flex-row items-center gap-2">
+          <Button
+            label={t('common.record')}
+            icon="videoCamera"
+            className="flex-1"
+            onPress={() => void openCamera()}
+          />
+          {isTyping && (
+            <IconButton
+              icon="caretDown"
+              variant="large"
+              label={t('editor.hideKeyboard')}
+              onPress={Keyboard.dismiss}
+            />
+          )}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

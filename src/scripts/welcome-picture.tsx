@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import presenterImage from '../../assets/presenter.jpg';
+import { BracketCorners } from '../components/bracket-corners';
+import { Badge } from '../components/ui/badge';
+import { useTranslation } from '../i18n/use-translation';
+import { FLOATING_SHADOW, PALETTES } from '../theme/roles';
+
+const ASPECT_RATIO = 600 / 790;
+
+/** An illustration of a coached take. */
+export function WelcomePicture({ height }: { height: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="self-center" style={{ height, width: height * ASPECT_RATIO }}>
+      <Image source={presenterImage} style={[StyleSheet.absoluteFill, { borderRadius: 28 }]} />
+      <View className="absolute left-[28%] top-[23%] h-[39%] w-[44%]">
+        <BracketCorners color={PALETTES.dark.success} size={height / 10} />
+      </View>
+      <View
+        className="absolute -right-7 top-[10%] rounded-full"
+        style={{ boxShadow: FLOATING_SHADOW }}
+      >
+        <Badge tone="success" label="94 A" />
+      </View>
+      <View
+        className="absolute -left-10 bottom-[12%] rounded-full"
+        style={{ boxShadow: FLOATING_SHADOW }}
+      >
+        <Badge tone="director" icon="filmSlate" label={t('scripts.emptyPraise')} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+
+import { PaceCard } from '../components/pace-card';
+import { Sheet } from '../components/ui/sheet';
+import { Text } from '../components/ui/text';
+import { useTranslation } from '../i18n/use-translation';
+import { useSettings } from './use-settings';
+
+export function PaceSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [settings, changeSettings] = useSettings();
+  const [wpm, setWpm] = useState(settings.defaultWpm);
+
+  function storePace(defaultWpm: number): void {
+    if (defaultWpm !== settings.defaultWpm) changeSettings({ defaultWpm });
+  }
+
+  function closeSheet(): void {
+    // A screen reader changes the value without ending a slide.
+    storePace(wpm);
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('settings.defaultPace')} onClose={closeSheet}>
+      <Text color="on-surface-variant" className="px-1">
+        {t('settings.defaultPaceHint')}
+      </Text>
+      <PaceCard wpm={wpm} onChange={setWpm} onCommit={storePace} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { SAMPLE_INTERVAL_MS } from '../analysis/types';
+import type { AppServices } from '../services/app-services';
+import { createPendingTake } from '../storage/models';
+import { createThumbnails } from './create-thumbnails';
+import { purgeTombstones } from './delete-takes';
+import { analyzeTake, storeStoppedTake } from './finalize-take';
+import { isVideoPath, VIDEO_DIRECTORY } from './take-paths';
+
+async function finalizeUnfinishedTake(services: AppServices, id: string): Promise<void> {
+  const stored = await services.repository.getTake(id);
+  if (stored === null) return;
+  const samples = await services.repository.listSamples(id);
+  const take = {
+    ...stored,
+    state: 'analyzing' as const,
+    stopReason: stored.stopReason ?? 'recovered',
+    durationMs: stored.durationMs || samples.length * SAMPLE_INTERVAL_MS,
+  };
+  if (await storeStoppedTake(services, take)) await analyzeTake(services, take);
+  else await services.files.deleteFile(take.filePath);
+}
+
+async function importVideoFile(services: AppServices, filePath: string): Promise<void> {
+  const info = services.files.getInfo(filePath);
+  if (info === null) return;
+  if (info.sizeBytes === 0) return services.files.deleteFile(filePath);
+  const id = services.createId();
+  await services.repository.createTake({
+    ...createPendingTake({ id, scriptId: null, filePath, createdAt: info.modifiedAt }),
+    state: 'failed',
+    stopReason: 'recovered',
+    sizeBytes: info.sizeBytes,
+  });
+}
+
+/**
+ * Completes what a previous run left half done: deletions, unfinished takes, videos without a row
+ * and scratch files. Run it before any recording can start. Rejects after trying every step when
+ * one has failed.
+ */
+export async function recoverTakes(services: AppServices): Promise<void> {
+  const { repository, files } = services;
+  const tombstones = await repository.listTombstones();
+  const takes = await repository.listTakeFiles();
+  const knownPaths = new Set([...takes, ...tombstones].map(({ filePath }) => filePath));
+  const unfinished = takes.filter(({ state }) => state === 'recording' || state === 'analyzing');
+  const orphanPaths = files
+    .listFiles(VIDEO_DIRECTORY)
+    .filter((path) => isVideoPath(path) && !knownPaths.has(path));
+
+  const results = await Promise.allSettled([
+    purgeTombstones(services, tombstones),
+    ...unfinished.map(({ id }) => finalizeUnfinishedTake(services, id)),
+    ...orphanPaths.map((path) => importVideoFile(services, path)),
+    files.clearScratchFiles(),
+  ]);
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure !== undefined) throw failure.reason;
+}
+
+/** Covers recovered takes, and takes that ended in the background, where no decoder runs. */
+export async function createMissingThumbnails(services: AppServices): Promise<void> {
+  for (const { id, filePath, state, thumbPath } of await services.repository.listTakeFiles()) {
+    const isFinished = state === 'ready' || state === 'failed';
+    if (isFinished && thumbPath === null && services.files.getInfo(filePath) !== null) {
+      await createThumbnails(services, id);
+    }
+  }
+}
