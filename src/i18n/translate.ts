@@ -2,6 +2,10 @@ import { I18n } from 'i18n-js';
 
 import type { Language } from './languages';
 import en from './locales/en.json';
+import ja from './locales/ja.json';
+import ko from './locales/ko.json';
+import zhHans from './locales/zh-Hans.json';
+import zhHant from './locales/zh-Hant.json';
 
 type Plural = { other: string };
 
@@ -24,10 +28,10 @@ export type Translate = (key: TranslationKey, values?: TranslationValues) => str
 
 export const TABLES: Record<Language, Table<typeof en>> = {
   en,
-  ko: en,
-  ja: en,
-  'zh-Hans': en,
-  'zh-Hant': en,
+  ko,
+  ja,
+  'zh-Hans': zhHans,
+  'zh-Hant': zhHant,
 };
 
 const i18n = new I18n(TABLES);
