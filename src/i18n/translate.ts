@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
 
-import type { Language } from './languages';
+import { LANGUAGES, type Language } from './languages';
 import en from './locales/en.json';
 import ja from './locales/ja.json';
 import ko from './locales/ko.json';
@@ -36,8 +36,12 @@ export const TABLES: Record<Language, Table<typeof en>> = {
 
 const i18n = new I18n(TABLES);
 
-i18n.pluralization.register('default', () => ['other']);
-i18n.pluralization.register('en', (_i18n, count) => [count === 1 ? 'one' : 'other']);
+// A language with no rule of its own would get the English one, which asks for a singular form.
+for (const language of LANGUAGES) {
+  i18n.pluralization.register(language, (_i18n, count) => [
+    language === 'en' && count === 1 ? 'one' : 'other',
+  ]);
+}
 
 // One pass, so that a placeholder or a `$` pattern inside a user's text stays text.
 i18n.interpolate = (_i18n, message, values) =>
