@@ -10,7 +10,7 @@ import type {
   TakeSummary,
 } from './models';
 
-export type TakeChanges = Partial<Omit<Take, 'id'>>;
+export type TakeChanges = Partial<Omit<Take, 'id' | 'scriptId' | 'filePath' | 'createdAt'>>;
 
 /** Calls run in the order they are made. Each is atomic: a rejected write changes nothing. */
 export type Repository = {
@@ -24,7 +24,7 @@ export type Repository = {
 
   /** Newest first. Reads no samples. */
   listTakes: (filter: TakeFilter, limit: number) => Promise<TakeSummary[]>;
-  /** Every take, with only the fields that recovery and bulk deletion need. */
+  /** Every take, oldest first, with only the fields that recovery and bulk deletion need. */
   listTakeFiles: () => Promise<(TakeFile & Pick<Take, 'state' | 'thumbPath'>)[]>;
   getTake: (id: string) => Promise<TakeSummary | null>;
   getStorageUsage: () => Promise<{ takeCount: number; sizeBytes: number }>;
@@ -37,11 +37,14 @@ export type Repository = {
   /** Ordered by rank. */
   listHighlights: (takeId: string) => Promise<Highlight[]>;
 
+  /** Deletes a take that has no video. Leaves no tombstone, so a file written later is imported. */
+  discardTake: (id: string) => Promise<void>;
   /**
    * Deletes the takes with their samples, highlights and events, and leaves a tombstone for each.
    * A tombstone tells recovery to delete the take's files instead of importing them again.
    */
   deleteTakes: (ids: string[]) => Promise<void>;
+  /** Ordered by id. */
   listTombstones: () => Promise<TakeFile[]>;
   deleteTombstone: (id: string) => Promise<void>;
 

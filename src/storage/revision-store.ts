@@ -21,6 +21,7 @@ export function publishRevisions(repository: Repository): Repository {
     deleteScript: publishAfter(repository.deleteScript),
     createTake: publishAfter(repository.createTake),
     updateTake: publishAfter(repository.updateTake),
+    discardTake: publishAfter(repository.discardTake),
     deleteTakes: publishAfter(repository.deleteTakes),
   };
 }

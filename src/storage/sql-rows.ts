@@ -1,7 +1,7 @@
 import type { SqlDatabase, SqlValue } from './sql-database';
 
 /** A model whose field names are its table's column names. */
-type Row = Record<string, SqlValue | boolean>;
+export type Row = Record<string, SqlValue | boolean>;
 
 function encodeValues(row: Row): SqlValue[] {
   return Object.values(row).map((value) => (typeof value === 'boolean' ? Number(value) : value));
@@ -12,7 +12,7 @@ export async function selectRows<Model>(
   database: SqlDatabase,
   sql: string,
   parameters: SqlValue[],
-  booleanColumns: readonly (keyof Model & string)[] = [],
+  booleanColumns: readonly string[] = [],
 ): Promise<Model[]> {
   const rows = await database.getAllAsync<Row>(sql, parameters);
   for (const row of rows) {

@@ -1,11 +1,21 @@
 import { Mutex } from 'async-mutex';
 
-import type { Sample } from '../analysis/types';
 import { migrateDatabase } from './migrations';
-import type { Script, ScriptSummary, Settings, TakeSummary } from './models';
+import type { ScriptSummary, TakeSummary } from './models';
 import type { Repository } from './repository';
 import type { SqlDatabase, SqlValue } from './sql-database';
-import { insertRow, selectRows, updateRow, upsertRow } from './sql-rows';
+import { insertRow, selectRows, updateRow, upsertRow, type Row } from './sql-rows';
+import {
+  COACHING_EVENTS,
+  HIGHLIGHTS,
+  listBooleanColumns,
+  pickColumns,
+  SAMPLES,
+  SCRIPTS,
+  SETTINGS,
+  TAKES,
+  type Table,
+} from './sql-tables';
 
 const SELECT_SCRIPT_SUMMARIES = `
   SELECT *, (SELECT MAX(totalScore) FROM takes WHERE scriptId = scripts.id) AS bestScore
@@ -26,28 +36,8 @@ const SELECT_TAKE_SUMMARIES = `
 
 const NEWEST_FIRST = 'ORDER BY createdAt DESC, id DESC LIMIT ?';
 
-const SELECT_SAMPLES = `
-  SELECT tMs, framing, lighting, audio, live, faceFound, faceX, faceY, faceW, faceH, meanLuminance,
-    dbfs, voiced, noisy, prompterRunning, lineIndex
-  FROM samples WHERE takeId = ? ORDER BY tMs`;
-
-const SELECT_SETTINGS = `
-  SELECT language, defaultWpm, showBrackets, showEyeline, showGrid, showPrompter, directorOn,
-    soundOn, countdownSeconds, prompterTextSize, voicePacing
-  FROM settings`;
-
-const SCRIPT_BOOLEANS = ['isSample'] as const;
-const TAKE_BOOLEANS = ['savedToGallery', 'isBest'] as const;
-const SAMPLE_BOOLEANS = ['faceFound', 'voiced', 'noisy', 'prompterRunning'] as const;
-const SETTINGS_BOOLEANS = [
-  'showBrackets',
-  'showEyeline',
-  'showGrid',
-  'showPrompter',
-  'directorOn',
-  'soundOn',
-  'voicePacing',
-] as const;
+const SCRIPT_BOOLEANS = listBooleanColumns(SCRIPTS);
+const TAKE_BOOLEANS = [...listBooleanColumns(TAKES), 'isBest'];
 
 /** Migrates `database` and returns the repository on it. */
 export async function openSqliteRepository(database: SqlDatabase): Promise<Repository> {
@@ -61,13 +51,32 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
   function read<Model>(
     sql: string,
     parameters: SqlValue[],
-    booleanColumns?: readonly (keyof Model & string)[],
+    booleanColumns?: readonly string[],
   ): Promise<Model[]> {
     return mutex.runExclusive(() => selectRows<Model>(database, sql, parameters, booleanColumns));
   }
 
   function write(task: () => Promise<unknown>): Promise<void> {
     return mutex.runExclusive(() => database.withTransactionAsync(async () => void (await task())));
+  }
+
+  function readTable<Model>(
+    table: Table<Model>,
+    clause = '',
+    parameters: SqlValue[] = [],
+  ): Promise<Model[]> {
+    const sql = `SELECT ${Object.keys(table.columns).join()} FROM ${table.name} ${clause}`;
+    return read<Model>(sql, parameters, listBooleanColumns(table));
+  }
+
+  async function insertTakeRows<Model extends Row>(
+    table: Table<Model>,
+    takeId: string,
+    models: Model[],
+  ): Promise<void> {
+    for (const model of models) {
+      await insertRow(database, table.name, { takeId, ...pickColumns(table, model) });
+    }
   }
 
   function readTakes(clause: string, parameters: SqlValue[]): Promise<TakeSummary[]> {
@@ -82,12 +91,10 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
       return row?.count ?? 0;
     },
 
-    async getScript(id) {
-      const rows = await read<Script>('SELECT * FROM scripts WHERE id = ?', [id], SCRIPT_BOOLEANS);
-      return rows[0] ?? null;
-    },
+    getScript: async (id) => (await readTable(SCRIPTS, 'WHERE id = ?', [id]))[0] ?? null,
 
-    upsertScript: (script) => write(() => upsertRow(database, 'scripts', script)),
+    upsertScript: (script) =>
+      write(() => upsertRow(database, SCRIPTS.name, pickColumns(SCRIPTS, script))),
 
     deleteScript: (id) => write(() => database.runAsync('DELETE FROM scripts WHERE id = ?', [id])),
 
@@ -97,7 +104,8 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
       return readTakes(`WHERE scriptId IS ? ${NEWEST_FIRST}`, [scriptId, limit]);
     },
 
-    listTakeFiles: () => read('SELECT id, filePath, state, thumbPath FROM takes', []),
+    listTakeFiles: () =>
+      read('SELECT id, filePath, state, thumbPath FROM takes ORDER BY createdAt, id', []),
 
     getTake: async (id) => (await readTakes('WHERE id = ?', [id]))[0] ?? null,
 
@@ -109,63 +117,54 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
       return usage ?? { takeCount: 0, sizeBytes: 0 };
     },
 
-    createTake: (take) => write(() => insertRow(database, 'takes', take)),
+    createTake: (take) => write(() => insertRow(database, TAKES.name, pickColumns(TAKES, take))),
 
     updateTake: (id, changes, highlights) =>
       write(async () => {
-        await updateRow(database, 'takes', id, changes);
+        await updateRow(database, TAKES.name, id, pickColumns(TAKES, changes));
         if (highlights === undefined) return;
         const takes = await database.getAllAsync('SELECT id FROM takes WHERE id = ?', [id]);
         if (takes.length === 0) return;
         await database.runAsync('DELETE FROM highlights WHERE takeId = ?', [id]);
-        for (const highlight of highlights) {
-          await insertRow(database, 'highlights', { takeId: id, ...highlight });
-        }
+        await insertTakeRows(HIGHLIGHTS, id, highlights);
       }),
 
     appendAnalysis: (takeId, samples, events) =>
       write(async () => {
-        for (const sample of samples) await insertRow(database, 'samples', { takeId, ...sample });
-        for (const event of events) {
-          await insertRow(database, 'coachingEvents', { takeId, ...event });
-        }
+        await insertTakeRows(SAMPLES, takeId, samples);
+        await insertTakeRows(COACHING_EVENTS, takeId, events);
       }),
 
-    listSamples: (takeId) => read<Sample>(SELECT_SAMPLES, [takeId], SAMPLE_BOOLEANS),
+    listSamples: (takeId) => readTable(SAMPLES, 'WHERE takeId = ? ORDER BY tMs', [takeId]),
 
     listCoachingEvents: (takeId) =>
-      read(
-        'SELECT tMs, role, code, messageKey FROM coachingEvents WHERE takeId = ? ORDER BY tMs, role',
-        [takeId],
-      ),
+      readTable(COACHING_EVENTS, 'WHERE takeId = ? ORDER BY tMs, role', [takeId]),
 
-    listHighlights: (takeId) =>
-      read(
-        `SELECT rank, startMs, endMs, score, thumbPath, scriptLine
-         FROM highlights WHERE takeId = ? ORDER BY rank`,
-        [takeId],
-      ),
+    listHighlights: (takeId) => readTable(HIGHLIGHTS, 'WHERE takeId = ? ORDER BY rank', [takeId]),
+
+    discardTake: (id) => write(() => database.runAsync('DELETE FROM takes WHERE id = ?', [id])),
 
     deleteTakes: (ids) =>
       write(async () => {
         const selection = 'FROM takes WHERE id IN (SELECT value FROM json_each(?))';
         const parameters = [JSON.stringify(ids)];
         await database.runAsync(
-          `INSERT INTO tombstones SELECT id, filePath ${selection}`,
+          `INSERT OR REPLACE INTO tombstones SELECT id, filePath ${selection}`,
           parameters,
         );
         await database.runAsync(`DELETE ${selection}`, parameters);
       }),
 
-    listTombstones: () => read('SELECT id, filePath FROM tombstones', []),
+    listTombstones: () => read('SELECT id, filePath FROM tombstones ORDER BY id', []),
 
     deleteTombstone: (id) =>
       write(() => database.runAsync('DELETE FROM tombstones WHERE id = ?', [id])),
 
-    readSettings: async () =>
-      (await read<Settings>(SELECT_SETTINGS, [], SETTINGS_BOOLEANS))[0] ?? null,
+    readSettings: async () => (await readTable(SETTINGS))[0] ?? null,
 
     writeSettings: (settings) =>
-      write(() => upsertRow(database, 'settings', { id: 1, ...settings })),
+      write(() =>
+        upsertRow(database, SETTINGS.name, { id: 1, ...pickColumns(SETTINGS, settings) }),
+      ),
   };
 }

@@ -8,6 +8,7 @@ import type {
   TakeSummary,
 } from '../../src/storage/models';
 import type { Repository } from '../../src/storage/repository';
+import { pickColumns, SCRIPTS, TAKES } from '../../src/storage/sql-tables';
 
 type TakeRecord = {
   take: Take;
@@ -22,6 +23,10 @@ function copy<Value>(value: Value): Value {
 
 function compareIds(a: { id: string }, b: { id: string }): number {
   return Number(a.id > b.id) - Number(a.id < b.id);
+}
+
+function assertUnique(keys: (string | number)[], description: string): void {
+  if (new Set(keys).size < keys.length) throw new Error(`Duplicate ${description}.`);
 }
 
 /** An in-memory Repository. The contract tests hold it to the behavior of the SQLite one. */
@@ -66,7 +71,7 @@ export function createMemoryRepository(): Repository {
         .map((script) => ({ ...script, bestScore: findBestTake(script.id)?.totalScore ?? null })),
     countScripts: async () => scripts.size,
     getScript: async (id) => copy(scripts.get(id) ?? null),
-    upsertScript: async (script) => void scripts.set(script.id, copy(script)),
+    upsertScript: async (script) => void scripts.set(script.id, pickColumns(SCRIPTS, script)),
     async deleteScript(id) {
       scripts.delete(id);
       for (const { take } of records.values()) if (take.scriptId === id) take.scriptId = null;
@@ -104,29 +109,42 @@ export function createMemoryRepository(): Repository {
       if (take.scriptId !== null && !scripts.has(take.scriptId)) {
         throw new Error(`No script has id ${take.scriptId}.`);
       }
-      records.set(take.id, { take: copy(take), samples: [], events: [], highlights: [] });
+      records.set(take.id, {
+        take: pickColumns(TAKES, take),
+        samples: [],
+        events: [],
+        highlights: [],
+      });
     },
     async updateTake(id, changes, highlights) {
       const record = records.get(id);
       if (record === undefined) return;
-      Object.assign(record.take, changes);
+      assertUnique(highlights?.map(({ rank }) => rank) ?? [], 'highlight rank');
+      Object.assign(record.take, pickColumns(TAKES, changes));
       if (highlights) record.highlights = copy(highlights).sort((a, b) => a.rank - b.rank);
     },
     async appendAnalysis(takeId, samples, events) {
+      if (samples.length + events.length === 0) return;
       const record = records.get(takeId);
       if (record === undefined) throw new Error(`No take has id ${takeId}.`);
-      const merged = [...record.samples, ...copy(samples)].sort((a, b) => a.tMs - b.tMs);
-      if (new Set(merged.map(({ tMs }) => tMs)).size < merged.length) {
-        throw new Error(`Take ${takeId} has two samples with one tMs.`);
-      }
-      record.samples = merged;
-      record.events.push(...copy(events));
-      record.events.sort((a, b) => a.tMs - b.tMs || a.role.localeCompare(b.role));
+      const allSamples = [...record.samples, ...copy(samples)];
+      const allEvents = [...record.events, ...copy(events)];
+      assertUnique(
+        allSamples.map(({ tMs }) => tMs),
+        'sample tMs',
+      );
+      assertUnique(
+        allEvents.map(({ tMs, role }) => `${tMs} ${role}`),
+        'event tMs and role',
+      );
+      record.samples = allSamples.sort((a, b) => a.tMs - b.tMs);
+      record.events = allEvents.sort((a, b) => a.tMs - b.tMs || a.role.localeCompare(b.role));
     },
     listSamples: async (takeId) => copy(records.get(takeId)?.samples ?? []),
     listCoachingEvents: async (takeId) => copy(records.get(takeId)?.events ?? []),
     listHighlights: async (takeId) => copy(records.get(takeId)?.highlights ?? []),
 
+    discardTake: async (id) => void records.delete(id),
     async deleteTakes(ids) {
       for (const id of ids) {
         const record = records.get(id);
@@ -134,7 +152,7 @@ export function createMemoryRepository(): Repository {
         records.delete(id);
       }
     },
-    listTombstones: async () => copy([...tombstones.values()]),
+    listTombstones: async () => copy([...tombstones.values()]).sort(compareIds),
     deleteTombstone: async (id) => void tombstones.delete(id),
 
     readSettings: async () => copy(settings),
