@@ -1,6 +1,11 @@
 import { createAnalyzer, type SampleResult } from '../analysis/analyzer';
 import { isValidLevel } from '../analysis/audio-sampler';
-import { AUDIO_WINDOW_MS, type CoachRole, type FaceMeasurement } from '../analysis/types';
+import {
+  AUDIO_WINDOW_MS,
+  type AudioLevel,
+  type CoachRole,
+  type FaceMeasurement,
+} from '../analysis/types';
 import type { ScriptLine } from '../prompter/parse-script';
 import { createPrompter, type PrompterControls } from '../prompter/prompter';
 import type { CaptureSession } from '../services/capture';
@@ -66,10 +71,19 @@ export function startLiveAnalysis(options: LiveAnalysisOptions): LiveAnalysis {
     return session.hasFrames ? results : [];
   }
 
+  /** An exception in the timer would end the process, so a failed read is a missing reading. */
+  function readAudioLevel(): AudioLevel | null {
+    try {
+      return session.hasMeter ? session.readAudioLevel() : null;
+    } catch {
+      return null;
+    }
+  }
+
   function processWindow(): void {
     const nowMs = getMonotonicMs();
     const elapsedMs = nowMs - originMs;
-    const level = session.hasMeter ? session.readAudioLevel() : null;
+    const level = readAudioLevel();
     const isVoiced = analyzer.addAudioWindow(level);
     const results = filterScorable(analyzer.collectSamples(elapsedMs));
     if (isVoiced) prompter.reportVoice(nowMs);

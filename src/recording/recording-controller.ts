@@ -1,13 +1,15 @@
 import { Mutex } from 'async-mutex';
 
-import { runWithErrorToast, showToast } from '../components/ui/toast-store';
+import { showToast } from '../components/ui/toast-store';
 import { parseScript, type ParsedScript } from '../prompter/parse-script';
 import type { AppServices } from '../services/app-services';
 import type { CaptureSession } from '../services/capture';
 import { useSettingsStore } from '../settings/settings-store';
 import type { Script, StopReason } from '../storage/models';
+import { createCountdown } from './countdown';
 import { MIN_FREE_BYTES } from './limits';
 import { startLiveAnalysis, type LiveAnalysis } from './live-analysis';
+import { createPaceSaver } from './pace-saver';
 import {
   createRecordingStore,
   INITIAL_LIVE_STATE,
@@ -41,21 +43,25 @@ type ControllerOptions = {
   onLowStorage: () => void;
 };
 
+type Camera = { session: CaptureSession; analysis: LiveAnalysis };
+
 /** Drives one visit to the Camera screen, which ends with at most one take. */
 export function createRecordingController(options: ControllerOptions): RecordingController {
   const { services, script, hasMicrophone } = options;
   const { showBrackets, showEyeline, showGrid, showPrompter, defaultWpm } =
     useSettingsStore.getState();
   const overlays = { showBrackets, showEyeline, showGrid, showPrompter };
-  let savedWpm = script?.wpm ?? defaultWpm;
-  const store = createRecordingStore({ ...overlays, wpm: savedWpm, isPaused: false });
+  const wpm = script?.wpm ?? defaultWpm;
+  const store = createRecordingStore({ ...overlays, wpm, isPaused: false });
   const parsedScript = parseScript(script?.body ?? '');
+  const savePace = createPaceSaver(services.repository, script, store);
 
   // Opening, starting and closing are queued, so each sees the result of the one before.
   const mutex = new Mutex();
-  let camera: { session: CaptureSession; analysis: LiveAnalysis } | null = null;
+  const countdown = createCountdown(store, () => void mutex.runExclusive(startTake));
+  let camera: Camera | null = null;
   let recorder: TakeRecorder | null = null;
-  let countdownTimer: ReturnType<typeof setTimeout> | undefined;
+  let latestSessionId = 0;
   let lastPressMs = -Infinity;
   let isActive = false;
   let isInBackground = false;
@@ -67,11 +73,12 @@ export function createRecordingController(options: ControllerOptions): Recording
   async function openCamera(): Promise<void> {
     if (!isActive || isInBackground || camera !== null || hasPhase('finished')) return;
     store.setState({ phase: 'starting' });
+    const sessionId = ++latestSessionId;
     try {
       const session = await services.capture.openSession({
         hasMicrophone,
         onFrame: (face) => camera?.analysis.addFrame(face),
-        onInterruption: () => requestClose('interruption'),
+        onInterruption: () => requestClose(sessionId, 'interruption'),
       });
       const { getMonotonicMs } = services;
       const { lines } = parsedScript;
@@ -82,21 +89,21 @@ export function createRecordingController(options: ControllerOptions): Recording
     }
   }
 
-  async function closeCamera(stopReason: StopReason): Promise<void> {
-    if (camera === null) return;
-    const { session, analysis } = camera;
-    const take = recorder;
-    camera = null;
-    recorder = null;
-    cancelCountdown();
+  async function closeIdleCamera(
+    { session, analysis }: Camera,
+    phase: RecordingPhase,
+  ): Promise<void> {
+    countdown.cancel();
+    analysis.stop();
+    store.setState({ ...INITIAL_LIVE_STATE, session: null, phase });
+    await session.close();
+  }
 
-    if (take === null) {
-      analysis.stop();
-      const phase = isInBackground ? 'starting' : 'unavailable';
-      store.setState({ ...INITIAL_LIVE_STATE, session: null, phase });
-      return session.close();
-    }
-
+  async function finishTake(
+    { session }: Camera,
+    take: TakeRecorder,
+    stopReason: StopReason,
+  ): Promise<void> {
     store.setState({ phase: 'stopping' });
     await take.stop();
     services.playHaptic('recordingStopped');
@@ -112,19 +119,30 @@ export function createRecordingController(options: ControllerOptions): Recording
     store.setState({ phase: 'finished', takeId: outcome === 'stored' ? take.takeId : null });
   }
 
+  /** Keeps the running take, or moves to `idlePhase` when there is none. */
+  async function closeCamera(
+    stopReason: StopReason,
+    idlePhase: RecordingPhase = 'unavailable',
+  ): Promise<void> {
+    const [closingCamera, take] = [camera, recorder];
+    if (closingCamera === null) return;
+    camera = null;
+    recorder = null;
+    if (take === null) await closeIdleCamera(closingCamera, idlePhase);
+    else await finishTake(closingCamera, take, stopReason);
+  }
+
   async function startTake(): Promise<void> {
     if (camera === null || !hasPhase('preparing')) return;
-    const take = createTakeRecorder({
+    const sessionId = latestSessionId;
+    recorder = createTakeRecorder({
       ...camera,
       services,
       scriptId: script?.id ?? null,
-      onForcedStop: (stopReason) => {
-        if (recorder === take) requestClose(stopReason);
-      },
+      onForcedStop: (stopReason) => requestClose(sessionId, stopReason),
     });
-    recorder = take;
     services.playHaptic('recordingStarted');
-    if (await take.start()) store.setState({ phase: 'recording' });
+    if (await recorder.start()) store.setState({ phase: 'recording' });
     else await closeCamera('interruption');
   }
 
@@ -132,35 +150,22 @@ export function createRecordingController(options: ControllerOptions): Recording
     void mutex.runExclusive(openCamera);
   }
 
-  function requestClose(stopReason: StopReason): void {
-    cancelCountdown();
-    void mutex.runExclusive(() => closeCamera(stopReason));
+  /** Ignores a late event of an earlier session, which must not close the current one. */
+  function requestClose(sessionId: number, stopReason: StopReason): void {
+    void mutex.runExclusive(async () => {
+      if (sessionId === latestSessionId) await closeCamera(stopReason);
+    });
+  }
+
+  /** Closes the camera until the next `requestOpen`, without reporting it as unavailable. */
+  function requestSuspend(): void {
+    void mutex.runExclusive(() => closeCamera('interruption', 'starting'));
   }
 
   function stopTake(): void {
-    void mutex.runExclusive(() => (recorder === null ? undefined : closeCamera('user')));
-  }
-
-  function countDown(seconds: number): void {
-    if (seconds > 0) {
-      store.setState({ phase: 'countdown', countdownSeconds: seconds });
-      countdownTimer = setTimeout(() => countDown(seconds - 1), 1000);
-    } else {
-      store.setState({ phase: 'preparing' });
-      void mutex.runExclusive(startTake);
-    }
-  }
-
-  function cancelCountdown(): void {
-    clearTimeout(countdownTimer);
-    if (hasPhase('countdown')) store.setState({ phase: 'setup' });
-  }
-
-  function savePace(): void {
-    const { wpm } = store.getState().controls;
-    if (script === null || wpm === savedWpm) return;
-    savedWpm = wpm;
-    void runWithErrorToast(() => services.repository.upsertScript({ ...script, wpm }));
+    void mutex.runExclusive(async () => {
+      if (recorder !== null) await closeCamera('user');
+    });
   }
 
   return {
@@ -172,11 +177,12 @@ export function createRecordingController(options: ControllerOptions): Recording
 
     activate() {
       isActive = true;
+      isInBackground = false;
       const allowSleep = services.keepScreenAwake();
       const removeListener = services.addAppStateListener((status) => {
         if (status !== 'active' && status !== 'background') return;
         isInBackground = status === 'background';
-        if (isInBackground) requestClose('interruption');
+        if (isInBackground) requestSuspend();
         else requestOpen();
       });
       requestOpen();
@@ -186,7 +192,7 @@ export function createRecordingController(options: ControllerOptions): Recording
         removeListener();
         allowSleep();
         savePace();
-        requestClose('interruption');
+        requestSuspend();
       };
     },
 
@@ -195,12 +201,12 @@ export function createRecordingController(options: ControllerOptions): Recording
       if (!isActive || nowMs - lastPressMs < DOUBLE_TAP_MS) return;
       lastPressMs = nowMs;
 
-      if (hasPhase('countdown')) return cancelCountdown();
+      if (hasPhase('countdown')) return countdown.cancel();
       if (hasPhase('preparing', 'recording')) return stopTake();
       if (!hasPhase('setup')) return;
       const freeBytes = services.files.getFreeBytes() ?? Infinity;
       if (freeBytes < MIN_FREE_BYTES) options.onLowStorage();
-      else countDown(useSettingsStore.getState().countdownSeconds);
+      else countdown.start(useSettingsStore.getState().countdownSeconds);
     },
 
     setControls(changes) {

@@ -4,7 +4,7 @@ import type { AppServices } from '../services/app-services';
 import type { CaptureSession, Recording, RecordingResult } from '../services/capture';
 import { createPendingTake, type StopReason, type Take } from '../storage/models';
 import { createThumbnails } from '../takes/create-thumbnails';
-import { analyzeTake, storeStoppedTake } from '../takes/finalize-take';
+import { analyzeTake, getVideoBytes } from '../takes/finalize-take';
 import { getVideoPath } from '../takes/take-paths';
 import { MAX_TAKE_MS, RESERVED_BYTES } from './limits';
 import type { LiveAnalysis } from './live-analysis';
@@ -13,16 +13,19 @@ import { createTakeWriter } from './take-writer';
 /** How often samples are written and free space is read. */
 const CHECKPOINT_INTERVAL_MS = 1000;
 
-/** `deferred` means that the database failed, and the next launch recovers the file. */
+/** The Camera screen cannot be left while a take is stored, so the wait is bounded. */
+export const STORE_TIMEOUT_MS = 10_000;
+
+/** `deferred` means that the database failed or timed out, and the next launch recovers the file. */
 export type TakeOutcome = 'stored' | 'empty' | 'deferred';
 
 export type TakeRecorder = {
   takeId: string;
   /** Starts the recorder. Resolves to false when it fails; `stop` and `store` still apply. */
   start: () => Promise<boolean>;
-  /** Ends the recording and the analysis, and waits until the file is final. */
+  /** Ends the recording and the analysis, and waits only until the file is final. */
   stop: () => Promise<void>;
-  /** Stores the stopped take and starts to score it in the background. */
+  /** Stores the stopped take and starts to score it in the background. Never rejects. */
   store: (stopReason: StopReason) => Promise<TakeOutcome>;
 };
 
@@ -33,6 +36,13 @@ type TakeRecorderOptions = {
   scriptId: string | null;
   /** Called, possibly more than once, when the take has to end without the user asking. */
   onForcedStop: (stopReason: StopReason) => void;
+};
+
+const FORCED_STOP_REASONS: Record<RecordingResult['reason'], StopReason> = {
+  durationLimit: 'durationLimit',
+  sizeLimit: 'storage',
+  stopped: 'interruption',
+  error: 'interruption',
 };
 
 /** Records one take: its video file, its rows, and its limits of time and space. */
@@ -50,18 +60,17 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
     return (services.files.getFreeBytes() ?? Infinity) < RESERVED_BYTES;
   }
 
+  function addSamples(results: SampleResult[]): void {
+    writer.add(results.filter(({ sample }) => sample.tMs < MAX_TAKE_MS));
+  }
+
   function handleSamples(results: SampleResult[], elapsedMs: number): void {
-    writer.add(results);
+    addSamples(results);
     if (elapsedMs >= MAX_TAKE_MS) return onForcedStop('durationLimit');
     if (elapsedMs - lastCheckpointMs < CHECKPOINT_INTERVAL_MS) return;
     lastCheckpointMs = elapsedMs;
-    void writer.flush();
+    writer.flush();
     if (isStorageExhausted()) onForcedStop('storage');
-  }
-
-  function getStopReason({ reason }: RecordingResult): StopReason {
-    if (reason === 'durationLimit') return 'durationLimit';
-    return reason === 'sizeLimit' || isStorageExhausted() ? 'storage' : 'interruption';
   }
 
   async function scoreInBackground(stopped: Take): Promise<void> {
@@ -69,11 +78,28 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
     await createThumbnails(services, id);
   }
 
+  async function storeTake(stopReason: StopReason): Promise<TakeOutcome> {
+    const sizeBytes = getVideoBytes(services, take);
+    if (sizeBytes === 0) {
+      writer.discard();
+      return 'empty';
+    }
+    // A full disk can surface as a recorder error or as a camera error.
+    const isDiskFull = stopReason === 'interruption' && isStorageExhausted();
+    const stopped = await writer.finish({
+      stopReason: isDiskFull ? 'storage' : stopReason,
+      durationMs,
+      sizeBytes,
+    });
+    void runWithErrorToast(() => scoreInBackground(stopped), 'errors.takeDeferred');
+    return 'stored';
+  }
+
   return {
     takeId: id,
 
     async start() {
-      await writer.flush();
+      writer.flush();
       try {
         const freeBytes = services.files.getFreeBytes();
         recording = await session.startRecording({
@@ -85,7 +111,7 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
         return false;
       }
       analysis.startTake(handleSamples);
-      void recording.finished.then((result) => onForcedStop(getStopReason(result)));
+      void recording.finished.then(({ reason }) => onForcedStop(FORCED_STOP_REASONS[reason]));
       return true;
     },
 
@@ -93,21 +119,19 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
       recording?.stop();
       const ending = analysis.stop();
       durationMs = Math.min(ending.durationMs, MAX_TAKE_MS);
-      writer.add(ending.results.filter(({ sample }) => sample.tMs < MAX_TAKE_MS));
-      await Promise.all([writer.flush(), recording?.finished]);
+      addSamples(ending.results);
+      writer.flush();
+      await recording?.finished;
     },
 
-    async store(stopReason) {
-      // Scores from only the samples that reached the database would misstate the take.
-      const state = (await writer.flush()) ? 'analyzing' : 'failed';
-      const stopped: Take = { ...take, state, stopReason, durationMs };
-      try {
-        if (!(await storeStoppedTake(services, stopped))) return 'empty';
-      } catch {
-        return 'deferred';
-      }
-      void runWithErrorToast(() => scoreInBackground(stopped), 'errors.takeDeferred');
-      return 'stored';
+    store(stopReason) {
+      // After the timeout the write continues, and the take is still scored if it completes.
+      let timer: ReturnType<typeof setTimeout>;
+      const timeout = new Promise<TakeOutcome>((resolve) => {
+        timer = setTimeout(() => resolve('deferred'), STORE_TIMEOUT_MS);
+      });
+      const outcome = storeTake(stopReason).catch((): TakeOutcome => 'deferred');
+      return Promise.race([outcome, timeout]).finally(() => clearTimeout(timer));
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { AppServices } from '../services/app-services';
-import type { Highlight } from '../storage/models';
+import type { Highlight, Take } from '../storage/models';
 import { deleteThumbnails } from './delete-takes';
 import { getThumbnailPath } from './take-paths';
 
@@ -7,32 +7,46 @@ function getMiddleMs({ startMs, endMs }: Highlight): number {
   return Math.floor((startMs + endMs) / 2);
 }
 
+/** Returns `outputPath`, or null when the frame cannot be decoded. */
+function extractFrame(
+  { media }: AppServices,
+  take: Take,
+  timeMs: number,
+  outputPath: string,
+): Promise<string | null> {
+  return media.createThumbnail(take.filePath, timeMs, outputPath).then(
+    () => outputPath,
+    () => null,
+  );
+}
+
+async function storeThumbnails(services: AppServices, takeId: string): Promise<void> {
+  const { repository, files } = services;
+  const take = await repository.getTake(takeId);
+  if (take === null) return;
+  const highlights = await repository.listHighlights(takeId);
+
+  // A recovered video can end before its last samples, so the first frame is the fallback.
+  const timeMs = highlights[0] ? getMiddleMs(highlights[0]) : Math.floor(take.durationMs / 2);
+  const thumbPath =
+    (await extractFrame(services, take, timeMs, getThumbnailPath(takeId))) ??
+    (await extractFrame(services, take, 0, getThumbnailPath(takeId)));
+  if (thumbPath === null) return;
+
+  for (const highlight of highlights) {
+    const outputPath = getThumbnailPath(takeId, highlight.rank);
+    highlight.thumbPath = await extractFrame(services, take, getMiddleMs(highlight), outputPath);
+  }
+
+  const wasDeletedMeanwhile = files.getInfo(take.filePath) === null;
+  if (wasDeletedMeanwhile) await deleteThumbnails(services, takeId);
+  else await repository.updateTake(takeId, { thumbPath }, highlights);
+}
+
 /**
  * Creates the thumbnails of a take and of its highlights. Never rejects: after a failure the
- * placeholders stay, and the next launch tries again.
+ * placeholder stays, and the next launch tries again.
  */
 export async function createThumbnails(services: AppServices, takeId: string): Promise<void> {
-  const { repository, media } = services;
-  try {
-    const take = await repository.getTake(takeId);
-    if (take === null) return;
-
-    const highlights: Highlight[] = [];
-    for (const highlight of await repository.listHighlights(takeId)) {
-      const thumbPath = getThumbnailPath(takeId, highlight.rank);
-      await media.createThumbnail(take.filePath, getMiddleMs(highlight), thumbPath);
-      highlights.push({ ...highlight, thumbPath });
-    }
-
-    const thumbPath = getThumbnailPath(takeId);
-    const timeMs = highlights[0] ? getMiddleMs(highlights[0]) : Math.floor(take.durationMs / 2);
-    await media.createThumbnail(take.filePath, timeMs, thumbPath);
-    await repository.updateTake(takeId, { thumbPath }, highlights);
-
-    const wasDeletedMeanwhile = (await repository.getTake(takeId)) === null;
-    if (wasDeletedMeanwhile) await deleteThumbnails(services, takeId);
-  } catch {
-    // No row refers to a partial set of thumbnails.
-    await Promise.allSettled([deleteThumbnails(services, takeId)]);
-  }
+  await Promise.allSettled([storeThumbnails(services, takeId)]);
 }

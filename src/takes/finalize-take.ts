@@ -3,23 +3,9 @@ import type { AppServices } from '../services/app-services';
 import type { Take } from '../storage/models';
 import { computeTakeResult, type TakeResult } from './take-result';
 
-/**
- * Stores a take whose recording has ended, whether or not it has a row yet. Returns false, and
- * removes the row, when the file is missing or empty. The file itself is never deleted here.
- */
-export async function storeStoppedTake(services: AppServices, take: Take): Promise<boolean> {
-  const { repository, files } = services;
-  const { id, state, stopReason, durationMs } = take;
-  const sizeBytes = files.getInfo(take.filePath)?.sizeBytes ?? 0;
-
-  if (sizeBytes === 0) {
-    await repository.deleteTakes([id]);
-    await repository.deleteTombstone(id);
-    return false;
-  }
-  if ((await repository.getTake(id)) === null) await repository.createTake({ ...take, sizeBytes });
-  else await repository.updateTake(id, { state, stopReason, durationMs, sizeBytes });
-  return true;
+/** Returns 0 for a missing file. Only a take whose video has 0 bytes may be discarded. */
+export function getVideoBytes({ files }: AppServices, { filePath }: Take): number {
+  return files.getInfo(filePath)?.sizeBytes ?? 0;
 }
 
 function tryComputeResult(samples: Sample[], take: Take, scriptBody: string): TakeResult | null {
@@ -38,7 +24,6 @@ export async function analyzeTake({ repository }: AppServices, take: Take): Prom
   const samples = await repository.listSamples(take.id);
   const script = take.scriptId === null ? null : await repository.getScript(take.scriptId);
   const result = tryComputeResult(samples, take, script?.body ?? '');
-  if (result === null) await repository.updateTake(take.id, { state: 'failed' });
-  else
-    await repository.updateTake(take.id, { state: 'ready', ...result.scores }, result.highlights);
+  if (result === null) return repository.updateTake(take.id, { state: 'failed' });
+  await repository.updateTake(take.id, { state: 'ready', ...result.scores }, result.highlights);
 }

@@ -3,21 +3,24 @@ import type { AppServices } from '../services/app-services';
 import { createPendingTake } from '../storage/models';
 import { createThumbnails } from './create-thumbnails';
 import { purgeTombstones } from './delete-takes';
-import { analyzeTake, storeStoppedTake } from './finalize-take';
+import { analyzeTake, getVideoBytes } from './finalize-take';
 import { isVideoPath, VIDEO_DIRECTORY } from './take-paths';
 
 async function finalizeUnfinishedTake(services: AppServices, id: string): Promise<void> {
-  const stored = await services.repository.getTake(id);
-  if (stored === null) return;
-  const samples = await services.repository.listSamples(id);
-  const take = {
-    ...stored,
-    state: 'analyzing' as const,
-    stopReason: stored.stopReason ?? 'recovered',
-    durationMs: stored.durationMs || samples.length * SAMPLE_INTERVAL_MS,
-  };
-  if (await storeStoppedTake(services, take)) await analyzeTake(services, take);
-  else await services.files.deleteFile(take.filePath);
+  const { repository, files } = services;
+  const take = await repository.getTake(id);
+  if (take === null) return;
+  const sizeBytes = getVideoBytes(services, take);
+  if (sizeBytes === 0) {
+    await files.deleteFile(take.filePath);
+    return repository.discardTake(id);
+  }
+
+  const samples = await repository.listSamples(id);
+  const durationMs = take.durationMs || samples.length * SAMPLE_INTERVAL_MS;
+  const stopReason = take.stopReason ?? 'recovered';
+  await repository.updateTake(id, { state: 'analyzing', stopReason, durationMs, sizeBytes });
+  await analyzeTake(services, { ...take, durationMs });
 }
 
 async function importVideoFile(services: AppServices, filePath: string): Promise<void> {
@@ -35,12 +38,17 @@ async function importVideoFile(services: AppServices, filePath: string): Promise
 
 /**
  * Completes what a previous run left half done: deletions, unfinished takes, videos without a row
- * and scratch files. Run it before any recording can start. Rejects after trying every step when
- * one has failed.
+ * and scratch files. Run it before any recording can start. When one take cannot be recovered,
+ * it rejects after recovering the others.
  */
 export async function recoverTakes(services: AppServices): Promise<void> {
   const { repository, files } = services;
+  // Deletions come first, since the writes below can fail on a full disk. Their failures put no
+  // take at risk, and the next launch retries them.
+  await Promise.allSettled([files.clearScratchFiles()]);
   const tombstones = await repository.listTombstones();
+  await purgeTombstones(services, tombstones);
+
   const takes = await repository.listTakeFiles();
   const knownPaths = new Set([...takes, ...tombstones].map(({ filePath }) => filePath));
   const unfinished = takes.filter(({ state }) => state === 'recording' || state === 'analyzing');
@@ -49,10 +57,8 @@ export async function recoverTakes(services: AppServices): Promise<void> {
     .filter((path) => isVideoPath(path) && !knownPaths.has(path));
 
   const results = await Promise.allSettled([
-    purgeTombstones(services, tombstones),
     ...unfinished.map(({ id }) => finalizeUnfinishedTake(services, id)),
     ...orphanPaths.map((path) => importVideoFile(services, path)),
-    files.clearScratchFiles(),
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure !== undefined) throw failure.reason;

@@ -1,0 +1,58 @@
+import { FakePhone } from '../../test/fakes/fake-phone';
+import { advanceTime, getToastKey } from '../../test/fixtures/app-process';
+import { visitCamera } from '../../test/fixtures/camera-visit';
+import { buildScript } from '../../test/fixtures/models';
+
+const SCRIPT = buildScript('a', { wpm: 120 });
+
+let phone: FakePhone;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  phone = new FakePhone();
+});
+
+afterEach(() => jest.clearAllTimers());
+
+it('starts at the pace of the script', async () => {
+  const { getState } = await visitCamera(phone, { script: SCRIPT });
+  expect(getState().controls.wpm).toBe(120);
+});
+
+it('saves the pace and no other field of the script', async () => {
+  const { controller } = await visitCamera(phone, { script: SCRIPT });
+  controller.setControls({ wpm: 180 });
+  controller.savePace();
+  await advanceTime();
+  expect(await phone.repository.getScript('a')).toEqual({ ...SCRIPT, wpm: 180 });
+});
+
+it('does not write an unchanged pace', async () => {
+  const { leave } = await visitCamera(phone, { script: SCRIPT });
+  const upsertScript = jest.spyOn(phone.repository, 'upsertScript');
+  leave();
+  await advanceTime();
+  expect(upsertScript).not.toHaveBeenCalled();
+});
+
+it('creates no script for the pace of a take without one', async () => {
+  const { controller, leave } = await visitCamera(phone);
+  controller.setControls({ wpm: 180 });
+  leave();
+  await advanceTime();
+  expect(await phone.repository.countScripts()).toBe(0);
+});
+
+it('reports a failed save, and retries it when the screen is left', async () => {
+  const { controller, connection, leave } = await visitCamera(phone, { script: SCRIPT });
+  connection.failingMethods = 'all';
+  controller.setControls({ wpm: 180 });
+  controller.savePace();
+  await advanceTime();
+  expect(getToastKey()).toBe('errors.write');
+
+  connection.restore();
+  leave();
+  await advanceTime();
+  expect(await phone.repository.getScript('a')).toMatchObject({ wpm: 180 });
+});
