@@ -4,7 +4,7 @@ import type { IconName } from './ui/icons';
 export const ROLE_ICONS: Record<CoachRole, IconName> = { director: 'filmSlate', sound: 'waveform' };
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
-  framing: 'frameCorners',
+  framing: 'userFocus',
   lighting: 'sun',
   audio: 'microphone',
   delivery: 'chatCircleText',

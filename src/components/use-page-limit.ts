@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-const FIRST_PAGE_SIZE = 20;
+export const FIRST_PAGE_SIZE = 20;
 
 /**
  * Returns a list's row limit, and a function that raises it once `loadedCount` rows fill it.

@@ -60,5 +60,9 @@ export function formatSeconds(language: Language, seconds: number): string {
   const count = Math.ceil(seconds);
   if (count <= 90) return translate(language, 'duration.seconds', { count });
   const values = { minutes: Math.floor(count / 60), seconds: count % 60 };
-  return translate(language, 'duration.minutes', values);
+  return translate(
+    language,
+    values.seconds === 0 ? 'duration.wholeMinutes' : 'duration.minutes',
+    values,
+  );
 }

@@ -43,9 +43,14 @@ for (const language of LANGUAGES) {
   ]);
 }
 
+/** All five languages group digits in threes with commas. */
+function formatValue(value: unknown): string {
+  return typeof value === 'number' && value >= 1000 ? value.toLocaleString('en') : String(value);
+}
+
 // One pass, so that a placeholder or a `$` pattern inside a user's text stays text.
 i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => formatValue(values[name]));
 
 export function translate(
   language: Language,

@@ -6,7 +6,13 @@ import { Button } from '../components/ui/button';
 import { Icon } from '../components/ui/icon';
 import { IconTile } from '../components/ui/icon-tile';
 import { Text } from '../components/ui/text';
+import { useLayoutSize } from '../components/ui/use-layout-size';
+import { WelcomePicture } from '../components/welcome-picture';
 import { useTranslation } from '../i18n/use-translation';
+
+const PICTURE_HEIGHT = 200;
+/** Narrower phones are also too short for the picture. */
+const MIN_WIDTH_FOR_PICTURE = 345;
 
 const COACHES = [
   { role: 'director', description: 'camera.introDirector', example: 'coaching.offCenter' },
@@ -18,10 +24,12 @@ type CrewIntroductionProps = { isAsking: boolean; onContinue: () => void };
 /** Says why the camera and the microphone are needed, before the system asks for them. */
 export function CrewIntroduction({ isAsking, onContinue }: CrewIntroductionProps): ReactNode {
   const { t } = useTranslation();
+  const [{ width }, handleLayout] = useLayoutSize();
   return (
-    <View className="grow gap-4">
+    <View className="grow gap-4" onLayout={handleLayout}>
       <View className="grow justify-center gap-3">
-        <Text variant="display" role="heading" className="px-1 pb-1">
+        {width >= MIN_WIDTH_FOR_PICTURE && <WelcomePicture height={PICTURE_HEIGHT} />}
+        <Text variant="title" role="heading" className="pb-1 text-center">
           {t('camera.introTitle')}
         </Text>
         {COACHES.map(({ role, description, example }) => (

@@ -7,7 +7,6 @@ import { Badge } from '../components/ui/badge';
 import { showDialog } from '../components/ui/dialog-store';
 import { SwipeRow } from '../components/ui/swipe-row';
 import { Text } from '../components/ui/text';
-import { Touchable } from '../components/ui/touchable';
 import { formatEditDate } from '../i18n/format';
 import { useTranslation } from '../i18n/use-translation';
 import { formatDuration } from '../lib/format-time';
@@ -52,34 +51,29 @@ export const ScriptRow = memo(function ScriptRow({ script, now }: ScriptRowProps
 
   return (
     <View className="pb-3">
-      <SwipeRow onDelete={confirmDeletion}>
-        <View className="rounded-card bg-surface-1">
-          <Touchable
-            onPress={() => router.navigate(getScriptRoute(script.id))}
-            onLongPress={showMenu}
-            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-            onAccessibilityAction={confirmDeletion}
-            className="gap-1 px-4 py-3.5"
-          >
-            <View className="flex-row items-center gap-3">
-              <Text variant="headline" numberOfLines={1} className="flex-1">
-                {script.title}
-              </Text>
-              {script.bestScore !== null && (
-                <Badge
-                  tone={getScoreTone(script.bestScore)}
-                  label={t('scripts.bestScore', { score: script.bestScore })}
-                />
-              )}
-            </View>
-            <Text color="on-surface-variant" numberOfLines={1}>
-              {truncateText(openingLine, MAX_PREVIEW_LENGTH)}
-            </Text>
-            <Text variant="caption" color="on-surface-variant">
-              {details.join(' · ')}
-            </Text>
-          </Touchable>
+      <SwipeRow
+        testID="script-row"
+        onPress={() => router.navigate(getScriptRoute(script.id))}
+        onLongPress={showMenu}
+        onDelete={confirmDeletion}
+      >
+        <View className="flex-row items-center gap-3">
+          <Text variant="headline" numberOfLines={1} className="flex-1">
+            {script.title}
+          </Text>
+          {script.bestScore !== null && (
+            <Badge
+              tone={getScoreTone(script.bestScore)}
+              label={t('scripts.bestScore', { score: script.bestScore })}
+            />
+          )}
         </View>
+        <Text color="on-surface-variant" numberOfLines={1}>
+          {truncateText(openingLine, MAX_PREVIEW_LENGTH)}
+        </Text>
+        <Text variant="caption" color="on-surface-variant">
+          {details.join(' · ')}
+        </Text>
       </SwipeRow>
     </View>
   );

@@ -22,7 +22,7 @@ import { ScriptsWelcome } from './scripts-welcome';
 
 /** The height of the empty state without its picture. */
 const WELCOME_CONTENT_HEIGHT = 400;
-const PICTURE_HEIGHT = { minimum: 140, maximum: 280 };
+const PICTURE_HEIGHT = { minimum: 124, maximum: 280 };
 
 function openNewScript(): void {
   router.navigate(getScriptRoute(NEW_SCRIPT_ID));

@@ -7,10 +7,10 @@ import { Button } from '../components/ui/button';
 import { Icon } from '../components/ui/icon';
 import { Text } from '../components/ui/text';
 import { runWithErrorToast } from '../components/ui/toast-store';
+import { WelcomePicture } from '../components/welcome-picture';
 import { useTranslation } from '../i18n/use-translation';
 import { useAppServices } from '../services/app-services';
 import { createScript } from './create-script';
-import { WelcomePicture } from './welcome-picture';
 
 /** The empty state of the Scripts screen. A `pictureHeight` of null leaves out the picture. */
 export function ScriptsWelcome({ pictureHeight }: { pictureHeight: number | null }): ReactNode {
@@ -27,7 +27,7 @@ export function ScriptsWelcome({ pictureHeight }: { pictureHeight: number | null
   }
 
   return (
-    <View className="grow justify-center gap-5 pt-2">
+    <View className="grow justify-evenly gap-3">
       {pictureHeight !== null && <WelcomePicture height={pictureHeight} />}
       <View className="gap-1.5">
         <Text variant="title" role="heading" className="text-center">

@@ -1,7 +1,7 @@
 /** Roles that are the same in both schemes, because they are drawn over video. */
 const FIXED_ROLES = {
   viewfinder: '#14100d',
-  panel: '#14100db8',
+  panel: '#14100dcc',
   'on-panel': '#ffffff',
   'on-panel-variant': '#ffffffc7',
   'panel-track': '#ffffff3d',

@@ -7,6 +7,8 @@ export const TONES = {
   accent: { className: 'bg-accent-container', content: 'on-accent-container' },
   director: { className: 'bg-accent-container', content: 'on-accent-container' },
   sound: { className: 'bg-sound-container', content: 'on-sound-container' },
+  directorInverse: { className: 'bg-on-accent-container', content: 'accent-container' },
+  soundInverse: { className: 'bg-on-sound-container', content: 'sound-container' },
   success: { className: 'bg-success-container', content: 'on-success-container' },
   warning: { className: 'bg-warning-container', content: 'on-warning-container' },
   danger: { className: 'bg-danger-container', content: 'on-danger-container' },

@@ -31,15 +31,20 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Nunito Sans has no CJK glyphs, so those languages use the system's font throughout. */
+const CJK_CHARACTER = /[\u3040-\u30FF\u3400-\u9FFF가-힣]/;
+
+/** Nunito Sans has no CJK glyphs, so CJK languages and CJK `text` use the system's font. */
 export function getFontStyle(
   weight: FontWeight,
   language: Language,
-): { fontFamily?: string; fontWeight?: FontWeight } {
-  return language === 'en' ? { fontFamily: FONT_FAMILIES[weight] } : { fontWeight: weight };
+  text = '',
+): { fontFamily: string; fontWeight?: FontWeight } {
+  return language === 'en' && !CJK_CHARACTER.test(text)
+    ? { fontFamily: FONT_FAMILIES[weight] }
+    : { fontFamily: 'System', fontWeight: weight };
 }
 
-export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
+export function getTextStyle(variant: TextVariant, language: Language, text?: string): TextStyle {
   const { weight, ...size } = TEXT_VARIANTS[variant];
-  return { ...size, ...getFontStyle(weight, language) };
+  return { ...size, ...getFontStyle(weight, language, text) };
 }

@@ -23,9 +23,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 pb-16 pt-6">
+    <View className="grow items-center justify-center gap-2 px-1 pb-32">
       <IconTile icon={icon} tone={tone} size="large" />
-      <Text variant="title" role="heading" className="mt-4 text-center">
+      <Text variant="header" role="heading" className="mt-4 text-center">
         {title}
       </Text>
       <Text color="on-surface-variant" className="max-w-80 text-center">

@@ -17,7 +17,6 @@ import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FilmSlateIcon } from 'phosphor-react-native/src/icons/FilmSlate';
 import { FilmStripIcon } from 'phosphor-react-native/src/icons/FilmStrip';
-import { FrameCornersIcon } from 'phosphor-react-native/src/icons/FrameCorners';
 import { GaugeIcon } from 'phosphor-react-native/src/icons/Gauge';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
@@ -31,7 +30,6 @@ import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { RecordIcon } from 'phosphor-react-native/src/icons/Record';
 import { ScissorsIcon } from 'phosphor-react-native/src/icons/Scissors';
 import { SkipBackIcon } from 'phosphor-react-native/src/icons/SkipBack';
 import { SkipForwardIcon } from 'phosphor-react-native/src/icons/SkipForward';
@@ -46,6 +44,7 @@ import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { TrendDownIcon } from 'phosphor-react-native/src/icons/TrendDown';
 import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
+import { UserFocusIcon } from 'phosphor-react-native/src/icons/UserFocus';
 import { UserSoundIcon } from 'phosphor-react-native/src/icons/UserSound';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { VideoCameraSlashIcon } from 'phosphor-react-native/src/icons/VideoCameraSlash';
@@ -72,7 +71,6 @@ export const ICONS = {
   fileText: FileTextIcon,
   filmSlate: FilmSlateIcon,
   filmStrip: FilmStripIcon,
-  frameCorners: FrameCornersIcon,
   gauge: GaugeIcon,
   gearSix: GearSixIcon,
   gridNine: GridNineIcon,
@@ -86,7 +84,6 @@ export const ICONS = {
   pause: PauseIcon,
   play: PlayIcon,
   plus: PlusIcon,
-  record: RecordIcon,
   scissors: ScissorsIcon,
   skipBack: SkipBackIcon,
   skipForward: SkipForwardIcon,
@@ -101,6 +98,7 @@ export const ICONS = {
   trash: TrashIcon,
   trendDown: TrendDownIcon,
   trendUp: TrendUpIcon,
+  userFocus: UserFocusIcon,
   userSound: UserSoundIcon,
   videoCamera: VideoCameraIcon,
   videoCameraSlash: VideoCameraSlashIcon,

@@ -13,6 +13,8 @@ export type NoticeProps = {
   icon?: IconName;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Keeps a screen reader from announcing it, which a take would record. */
+  isSilent?: boolean;
 };
 
 /** An inline message that stays for as long as its cause does. */
@@ -22,12 +24,13 @@ export function Notice({
   icon = 'info',
   tone = 'neutral',
   action,
+  isSilent = false,
 }: NoticeProps): ReactNode {
   const { className, content } = TONES[tone];
   return (
     <View
-      aria-live="polite"
-      className={`flex-row items-center gap-3 rounded-tile px-3.5 ${className}`}
+      aria-live={isSilent ? 'off' : 'polite'}
+      className={`max-w-full flex-row items-center gap-3 rounded-tile px-3.5 ${className}`}
     >
       <Icon name={icon} color={content} />
       <View className="shrink grow py-2.5">

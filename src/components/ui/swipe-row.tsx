@@ -1,27 +1,52 @@
-import type { ReactNode } from 'react';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTranslation } from '../../i18n/use-translation';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type SwipeRowProps = { onDelete: () => void; children: ReactNode };
+type SwipeRowProps = {
+  testID: string;
+  onPress: () => void;
+  onLongPress: () => void;
+  onDelete: () => void;
+  children: ReactNode;
+};
 
-/** Reveals a Delete button when its row is swiped toward the start. */
-export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactNode {
+/** A card that reveals a Delete button when swiped. A tap on a swiped card only closes it. */
+export function SwipeRow(props: SwipeRowProps): ReactNode {
   const { t } = useTranslation();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const isOpen = useRef(false);
+  const hasDragged = useRef(false);
+
+  function handlePress(action: () => void): void {
+    if (hasDragged.current) return;
+    if (isOpen.current) swipeable.current?.close();
+    else action();
+  }
+
   return (
     <ReanimatedSwipeable
+      ref={swipeable}
       overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) => (
+      onSwipeableOpenStartDrag={() => (hasDragged.current = true)}
+      onSwipeableCloseStartDrag={() => (hasDragged.current = true)}
+      onSwipeableWillOpen={() => (isOpen.current = true)}
+      onSwipeableWillClose={() => (isOpen.current = false)}
+      onSwipeableClose={() => (hasDragged.current = false)}
+      renderRightActions={() => (
         <Touchable
           // Screen readers delete through the row's accessibility action.
           aria-hidden
           focusable={false}
           onPress={() => {
-            swipeable.close();
-            onDelete();
+            swipeable.current?.close();
+            props.onDelete();
           }}
           className="ml-2 min-w-20 items-center justify-center gap-1 rounded-card bg-danger px-3"
         >
@@ -32,7 +57,19 @@ export function SwipeRow({ onDelete, children }: SwipeRowProps): ReactNode {
         </Touchable>
       )}
     >
-      {children}
+      <View className="rounded-card bg-surface-1">
+        <Touchable
+          testID={props.testID}
+          onPressIn={() => (hasDragged.current = false)}
+          onPress={() => handlePress(props.onPress)}
+          onLongPress={() => handlePress(props.onLongPress)}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={props.onDelete}
+          className="gap-1 px-4 py-3.5"
+        >
+          {props.children}
+        </Touchable>
+      </View>
     </ReanimatedSwipeable>
   );
 }

@@ -22,7 +22,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           disabled={rowProps.isDisabled}
           hitSlop={12}
           trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors['on-panel']}
+          thumbColor={colors[isOn ? 'on-accent' : 'on-panel']}
           ios_backgroundColor={colors.outline}
         />
       }

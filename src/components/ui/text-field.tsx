@@ -7,21 +7,20 @@ import { getTextStyle, type TextVariant } from '../../theme/typography';
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & { label: string; variant: TextVariant };
 
-export function TextField({ label, variant, multiline, ...props }: TextFieldProps): ReactNode {
+/** A field whose text wraps. */
+export function TextField({ label, variant, ...props }: TextFieldProps): ReactNode {
   const { language } = useTranslation();
   const { colors, maxFontScale } = useTheme();
-  const { lineHeight, ...textStyle } = getTextStyle(variant, language);
   return (
     <TextInput
       aria-label={label}
-      multiline={multiline}
+      multiline
       maxFontSizeMultiplier={maxFontScale}
       lineBreakStrategyIOS="hangul-word"
       placeholderTextColor={colors['on-surface-variant']}
       cursorColor={colors.accent}
-      textAlignVertical={multiline ? 'top' : 'center'}
-      // A line height shifts the baseline of a single-line input on iOS.
-      style={[textStyle, { color: colors['on-surface'] }, multiline && { lineHeight }]}
+      textAlignVertical="top"
+      style={[getTextStyle(variant, language), { color: colors['on-surface'] }]}
       {...props}
     />
   );

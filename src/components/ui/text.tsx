@@ -19,16 +19,17 @@ export function Text({
 }: TextProps): ReactNode {
   const { language } = useTranslation();
   const { colors, maxFontScale } = useTheme();
-  const isKorean = typeof children === 'string' && containsHangul(children);
-  const text = isKorean ? joinKoreanWords(children) : children;
+  const plainText = typeof children === 'string' ? children : '';
+  const isKorean = containsHangul(plainText);
+  const text = isKorean ? joinKoreanWords(plainText) : children;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       lineBreakStrategyIOS="hangul-word"
-      accessibilityLabel={text === children ? undefined : String(children)}
+      accessibilityLabel={text === children ? undefined : plainText}
       className={isKorean ? `break-keep ${className}` : className}
       style={[
-        getTextStyle(variant, language),
+        getTextStyle(variant, language, plainText),
         { color: colors[color], fontVariant: ['tabular-nums'] },
         variant === 'overline' && { textTransform: 'uppercase', letterSpacing: 0.6 },
         style,
@@ -42,14 +43,17 @@ export function Text({
 
 type TextSpanProps = { isAside: boolean; children: string };
 
-/** A run inside a `Text`, whose style it inherits. An aside is lighter and in the accent color. */
+/** A run inside a bold `Text`. An aside is lighter and in the accent color. */
 export function TextSpan({ isAside, children }: TextSpanProps): ReactNode {
   const { language } = useTranslation();
   const { colors } = useTheme();
   return (
     <NativeText
       className={containsHangul(children) ? 'break-keep' : ''}
-      style={isAside && { color: colors.accent, ...getFontStyle('400', language) }}
+      style={[
+        getFontStyle(isAside ? '400' : '700', language, children),
+        isAside && { color: colors.accent },
+      ]}
     >
       {joinKoreanWords(children)}
     </NativeText>

@@ -99,7 +99,11 @@ function LevelBar({ height }: { height: number }): ReactNode {
   const targetBottom = getScaleRatio(TARGET_PEAK_DBFS.minimum) * height;
 
   return (
-    <View className="mx-[3px] w-2.5 overflow-hidden rounded-full bg-panel-track" style={{ height }}>
+    <View
+      testID="level-bar"
+      className="mx-[3px] w-2.5 overflow-hidden rounded-full bg-panel-track"
+      style={{ height }}
+    >
       <View
         className="absolute inset-x-0 bg-success opacity-40"
         style={{ top: targetTop, bottom: targetBottom }}

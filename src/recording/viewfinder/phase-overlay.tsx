@@ -1,30 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { SlideIn } from '../../components/ui/slide-in';
 import { Text } from '../../components/ui/text';
 import { useTranslation } from '../../i18n/use-translation';
 import { useTheme } from '../../theme/theme-scope';
 import { useRecordingState } from '../controller-context';
-
-function Countdown(): ReactNode {
-  const seconds = useRecordingState((state) => state.countdownSeconds);
-  return (
-    <View className="h-28 w-28 items-center justify-center rounded-full bg-panel">
-      <SlideIn key={seconds}>
-        <Text
-          testID="countdown"
-          variant="display"
-          color="on-panel"
-          allowFontScaling={false}
-          style={{ fontSize: 64, lineHeight: 80 }}
-        >
-          {seconds}
-        </Text>
-      </SlideIn>
-    </View>
-  );
-}
 
 function Progress({ label }: { label: string }): ReactNode {
   const { colors } = useTheme();
@@ -38,7 +18,7 @@ function Progress({ label }: { label: string }): ReactNode {
   );
 }
 
-/** The countdown, and the waits while the camera starts and the take is saved. */
+/** The waits while the camera starts and the take is saved. */
 export function PhaseOverlay(): ReactNode {
   const { t } = useTranslation();
   const phase = useRecordingState((state) => state.phase);
@@ -48,7 +28,6 @@ export function PhaseOverlay(): ReactNode {
       className={`pointer-events-none absolute inset-0 items-center justify-center ${isSaving ? 'bg-scrim' : ''}`}
     >
       {phase === 'starting' && <Progress label={t('camera.starting')} />}
-      {phase === 'countdown' && <Countdown />}
       {isSaving && <Progress label={t('camera.stopping')} />}
     </View>
   );

@@ -22,7 +22,7 @@ function ScorePart({ category }: { category: 'framing' | 'lighting' | 'audio' })
       aria-label={`${t(`categories.${category}`)} ${score ?? t('score.notScored')}`}
       className="flex-row items-center gap-1.5"
     >
-      <Icon name={CATEGORY_ICONS[category]} size={12} color="on-panel" isFilled />
+      <Icon name={CATEGORY_ICONS[category]} size={12} color="on-panel" />
       <View className="flex-1">
         <ScoreBar score={score} height={4} trackColor="panel-track" durationMs={UPDATE_MS} />
       </View>

@@ -6,7 +6,8 @@ import { TARGET_EYE_LINE } from '../../analysis/framing';
 import { useLayoutSize } from '../../components/ui/use-layout-size';
 import { ThemeScope } from '../../theme/theme-scope';
 import { useController, useRecordingState } from '../controller-context';
-import { CoachingStrip } from './coaching-strip';
+import { CoachMessage } from './coach-message';
+import { Countdown } from './countdown';
 import { FaceBrackets } from './face-brackets';
 import { EyelineGuide, ThirdsGrid } from './guides';
 import { LevelMeter } from './level-meter';
@@ -15,7 +16,7 @@ import { PaceControl } from './pace-control';
 import { PhaseOverlay } from './phase-overlay';
 import { PrompterPanel } from './prompter-panel';
 import { ScoreBadge } from './score-badge';
-import { StatusNotices } from './status-notices';
+import { StatusNotice } from './status-notice';
 import { TransportControls } from './transport-controls';
 
 const MAX_FONT_SCALE = 1.2;
@@ -51,17 +52,22 @@ export function Viewfinder({ hasMicrophone }: { hasMicrophone: boolean }): React
           className="flex-1"
           style={{ paddingTop, paddingBottom: insets.bottom + 8, paddingHorizontal: EDGE_PADDING }}
         >
-          <View className="gap-2">
-            {hasScript && session && <PrompterPanel maxSize={prompterSize} />}
-            <StatusNotices hasMicrophone={hasMicrophone} />
-          </View>
-          <View className="flex-1">
+          {hasScript && session && <PrompterPanel maxSize={prompterSize} />}
+          <View className="pointer-events-none flex-1 items-center justify-end">
             <View className="absolute inset-x-0 bottom-0 flex-row items-end justify-between">
               <ScoreBadge isCompact={isCompact} />
               <LevelMeter height={isCompact ? 84 : 170} />
             </View>
+            <Countdown size={isCompact ? 72 : 96} />
           </View>
-          <CoachingStrip isCompact={isCompact} />
+          {/* A tall screen keeps room for two messages, so that the badge and the meter stay put. */}
+          <View
+            className={`items-center justify-end gap-1.5 pb-1 pt-2 ${isCompact ? 'min-h-[50px]' : 'min-h-[96px]'}`}
+          >
+            <StatusNotice hasMicrophone={hasMicrophone} />
+            <CoachMessage role="sound" isCompact={isCompact} />
+            <CoachMessage role="director" isCompact={isCompact} />
+          </View>
           <OverlayChips hasScript={hasScript} />
           {hasScript && <PaceControl />}
           <TransportControls hasScript={hasScript} isCompact={isCompact} />

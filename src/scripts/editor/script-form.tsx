@@ -22,6 +22,7 @@ import type { Script } from '../../storage/models';
 import { MAX_BODY_LENGTH } from '../text-limits';
 import { EditorHeaderActions } from './editor-header-actions';
 import { ScriptStatistics } from './script-statistics';
+import { TitleField } from './title-field';
 import { useScriptDraft } from './use-script-draft';
 import { useTextEdits } from './use-text-edits';
 
@@ -85,14 +86,10 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
         style={{ paddingBottom: bottom + 12 }}
         onLayout={handleLayout}
       >
-        <TextField
-          label={t('editor.titleLabel')}
-          placeholder={t('editor.titleLabel')}
-          variant="title"
-          value={title}
+        <TitleField
+          title={title}
+          maxRowCount={height < MIN_HEIGHTS.paceCard ? 1 : 3}
           onChangeText={edits.changeTitle}
-          returnKeyType="done"
-          className="min-h-11 px-1 py-0"
           {...focusHandlers}
         />
         {(!isTyping || height >= MIN_HEIGHTS.statistics) && (
@@ -106,7 +103,6 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
             label={t('editor.bodyLabel')}
             placeholder={t('editor.bodyPlaceholder')}
             variant="reading"
-            multiline
             value={body}
             onChangeText={edits.changeBody}
             className="flex-1 px-4 py-3"

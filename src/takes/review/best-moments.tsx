@@ -88,6 +88,8 @@ export function BestMoments({ take, highlights, playback }: BestMomentsProps): R
   const isPlayingAll = useStore(playback.store, ({ queue }) => queue.length > 0);
   const canPlay = useStore(playback.store, ({ status }) => status !== 'error');
   const line = current?.scriptLine;
+  // Room for a line of two rows is kept, so that the scores do not move as moments play.
+  const hasScriptLines = highlights.some(({ scriptLine }) => scriptLine !== null);
 
   return (
     <View onLayout={handleLayout}>
@@ -117,14 +119,16 @@ export function BestMoments({ take, highlights, playback }: BestMomentsProps): R
         ))}
       </View>
       {canPlay && highlights.length > 0 && (
-        <Text
-          variant={line ? 'tag' : 'caption'}
-          color={line ? 'on-surface' : 'on-surface-variant'}
-          numberOfLines={2}
-          className="px-1 pt-2"
-        >
-          {line ? t('common.quotation', { text: line }) : t('review.momentHint')}
-        </Text>
+        <View className={`justify-center px-1 pt-2 ${hasScriptLines ? 'min-h-11' : ''}`}>
+          <Text
+            variant={line ? 'tag' : 'caption'}
+            color={line ? 'on-surface' : 'on-surface-variant'}
+            numberOfLines={2}
+            className="text-center"
+          >
+            {line ? t('common.quotation', { text: line }) : t('review.momentHint')}
+          </Text>
+        </View>
       )}
     </View>
   );

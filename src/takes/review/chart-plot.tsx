@@ -81,7 +81,7 @@ export const ChartPlot = memo(function ChartPlot(props: ChartPlotProps): ReactNo
             stroke={colors.outline}
             opacity={0.6}
           />
-          <SvgText {...label} x={PLOT.left - 6} y={scale.getY(score) + 4} textAnchor="end">
+          <SvgText {...label} x={PLOT.left - 7} y={scale.getY(score) + 4} textAnchor="end">
             {score}
           </SvgText>
         </Fragment>

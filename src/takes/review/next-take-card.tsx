@@ -16,7 +16,7 @@ export function NextTakeCard({ fix }: { fix: Fix | null }): ReactNode {
   const { className, content } = TONES[role ?? 'success'];
   return (
     <View accessible className={`flex-row items-center gap-3.5 rounded-card p-4 ${className}`}>
-      <Icon name={role ? ROLE_ICONS[role] : 'sparkle'} size={28} color={content} isFilled />
+      <Icon name={role ? ROLE_ICONS[role] : 'sparkle'} size={28} color={content} />
       <View className="flex-1 gap-0.5">
         <Text variant="overline" color={content}>
           {t('review.nextTake')}

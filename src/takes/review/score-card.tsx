@@ -43,7 +43,7 @@ function CategoryBar({ take, category, isExpanded, onPress }: CategoryBarProps):
       className="min-h-11 justify-center gap-1"
     >
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Icon name={CATEGORY_ICONS[category]} size={15} color={color} isFilled />
+        <Icon name={CATEGORY_ICONS[category]} size={16} color={color} />
         <Text variant="label" color={color} className="grow">
           {name}
         </Text>
@@ -102,8 +102,8 @@ export function ScoreCard({ take, deductions }: ScoreCardProps): ReactNode {
   const [expanded, setExpanded] = useState<Category | null>(null);
   return (
     <View className="rounded-card bg-surface-1 px-3.5 py-1.5">
-      <View className="flex-row items-center gap-4">
-        <View className="w-28 items-center gap-2">
+      <View className="flex-row items-center gap-3">
+        <View className="w-[38%] min-w-28 items-center gap-2">
           <Total take={take} />
           <ScoreChange take={take} color="on-surface-variant" />
         </View>

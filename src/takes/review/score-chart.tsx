@@ -27,10 +27,10 @@ function Playhead({ playback, scale }: { playback: Playback; scale: ChartScale }
   const style = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
 
   return (
-    <Animated.View style={[{ position: 'absolute', top: -2, left: -5 }, style]}>
+    <Animated.View style={[{ position: 'absolute', top: -5, left: -4 }, style]}>
       <View className="items-center">
-        <View className="h-2.5 w-2.5 rounded-full bg-on-surface" />
-        <View className="w-0.5 bg-on-surface" style={{ height: PLOT.bottom - 8 }} />
+        <View className="h-2 w-2 rounded-full bg-on-surface" />
+        <View className="w-0.5 bg-on-surface" style={{ height: PLOT.bottom - 3 }} />
       </View>
     </Animated.View>
   );

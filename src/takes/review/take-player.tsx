@@ -1,6 +1,7 @@
+import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '../../components/ui/icon';
@@ -10,10 +11,12 @@ import { Text } from '../../components/ui/text';
 import { Touchable } from '../../components/ui/touchable';
 import { useTranslation } from '../../i18n/use-translation';
 import { formatDuration, formatTimestamp } from '../../lib/format-time';
+import { useAppServices } from '../../services/app-services';
 import { ThemeScope } from '../../theme/theme-scope';
 import type { Playback } from './playback';
 
 const MAX_FONT_SCALE = 1.3;
+const VIDEO_ASPECT_RATIO = 9 / 16;
 
 type PlayerProps = { playback: Playback; durationMs: number };
 
@@ -41,8 +44,11 @@ function Scrubber({ playback, durationMs }: PlayerProps): ReactNode {
   );
 }
 
-function Video({ playback, durationMs }: PlayerProps): ReactNode {
+type TakePlayerProps = PlayerProps & { height: number; thumbPath: string | null };
+
+function Video({ playback, durationMs, height, thumbPath }: TakePlayerProps): ReactNode {
   const { t } = useTranslation();
+  const { files } = useAppServices();
   const videoView = useRef<VideoView>(null);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const isPlaying = useStore(playback.store, (state) => state.isPlaying);
@@ -55,6 +61,16 @@ function Video({ playback, durationMs }: PlayerProps): ReactNode {
 
   return (
     <>
+      {thumbPath !== null && (
+        <Image
+          source={files.getUri(thumbPath)}
+          blurRadius={24}
+          transition={200}
+          cachePolicy="memory"
+          accessible={false}
+          style={[StyleSheet.absoluteFill, { opacity: 0.45 }]}
+        />
+      )}
       <VideoView
         ref={videoView}
         player={playback.player}
@@ -63,7 +79,7 @@ function Video({ playback, durationMs }: PlayerProps): ReactNode {
         onFullscreenExit={() => setIsFullScreen(false)}
         allowsVideoFrameAnalysis={false}
         playsInline
-        style={{ width: '100%', height: '100%' }}
+        style={{ width: height * VIDEO_ASPECT_RATIO, height, alignSelf: 'center', zIndex: 0 }}
       />
       <Touchable
         aria-hidden
@@ -106,10 +122,10 @@ function PlayerError(): ReactNode {
   );
 }
 
-export function TakePlayer({ height, ...props }: PlayerProps & { height: number }): ReactNode {
+export function TakePlayer(props: TakePlayerProps): ReactNode {
   const hasFailed = useStore(props.playback.store, ({ status }) => status === 'error');
   return (
-    <View className="bg-viewfinder" style={{ height }}>
+    <View className="overflow-hidden bg-viewfinder" style={{ height: props.height }}>
       <ThemeScope scheme="dark" maxFontScale={MAX_FONT_SCALE}>
         {hasFailed ? <PlayerError /> : <Video {...props} />}
       </ThemeScope>

@@ -21,7 +21,7 @@ import { TakeStatus } from './take-status';
 import { usePlayback } from './use-playback';
 
 /** The player gets the height that the moments, the scores and the action bar leave. */
-const FIRST_SCREEN_CONTENT_HEIGHT = 500;
+const FIRST_SCREEN_CONTENT_HEIGHT = 480;
 const PLAYER_HEIGHT = { minimum: 180, maximum: 340 };
 const MIN_WIDTH_FOR_ICONS = 380;
 
@@ -89,6 +89,7 @@ export function TakeReview({ take, highlights }: TakeReviewProps): ReactNode {
       <TakePlayer
         playback={playback}
         durationMs={durationMs}
+        thumbPath={take.thumbPath}
         height={clamp(size.height - FIRST_SCREEN_CONTENT_HEIGHT, minimum, maximum)}
       />
       <FlatList

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import type { CoachRole } from '../../analysis/types';
 import { getGrade } from '../../analysis/weights';
-import { RoleTag } from '../../components/role-tag';
+import { ROLE_ICONS } from '../../components/domain-icons';
+import { Badge } from '../../components/ui/badge';
 import { SlideIn } from '../../components/ui/slide-in';
 import { Text } from '../../components/ui/text';
 import type { TranslationKey } from '../../i18n/translate';
@@ -23,7 +24,14 @@ function selectMessageKey(state: RecordingState, role: CoachRole): TranslationKe
   return state.messages.find((message) => message.role === role)?.messageKey;
 }
 
-function RoleMessage({ role, isCompact }: { role: CoachRole; isCompact: boolean }): ReactNode {
+/** It is not a live region: a screen reader's speech would end up in the recording. */
+export function CoachMessage({
+  role,
+  isCompact,
+}: {
+  role: CoachRole;
+  isCompact: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const isEnabled = useSettingsStore((settings) => settings[`${role}On`]);
   const messageKey = useRecordingState((state) => selectMessageKey(state, role));
@@ -36,23 +44,11 @@ function RoleMessage({ role, isCompact }: { role: CoachRole; isCompact: boolean 
         testID={`${role}-message`}
         className="flex-row items-center gap-2.5 rounded-card bg-panel py-1.5 pl-1.5 pr-4"
       >
-        <RoleTag role={role} />
+        <Badge label={t(`roles.${role}`)} tone={`${role}Inverse`} icon={ROLE_ICONS[role]} />
         <Text variant={isCompact ? 'label' : 'headline'} color="on-panel" className="shrink">
           {t(messageKey)}
         </Text>
       </View>
     </SlideIn>
-  );
-}
-
-/** It is not a live region: a screen reader's speech would end up in the recording. */
-export function CoachingStrip({ isCompact }: { isCompact: boolean }): ReactNode {
-  return (
-    <View
-      className={`items-center justify-end gap-1.5 pb-1 pt-2 ${isCompact ? 'min-h-[50px]' : 'min-h-[94px]'}`}
-    >
-      <RoleMessage role="sound" isCompact={isCompact} />
-      <RoleMessage role="director" isCompact={isCompact} />
-    </View>
   );
 }

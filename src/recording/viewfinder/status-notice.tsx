@@ -9,7 +9,7 @@ import { MAX_TAKE_MS } from '../limits';
 const LAST_MINUTE_MS = 60_000;
 
 /** Says what the take is missing, and when it is about to end. */
-export function StatusNotices({ hasMicrophone }: { hasMicrophone: boolean }): ReactNode {
+export function StatusNotice({ hasMicrophone }: { hasMicrophone: boolean }): ReactNode {
   const { t } = useTranslation();
   const session = useRecordingState((state) => state.session);
   const isMeterLost = useRecordingState((state) => state.isMeterLost);
@@ -21,15 +21,22 @@ export function StatusNotices({ hasMicrophone }: { hasMicrophone: boolean }): Re
   if (session === null) return null;
   if (timeLeft !== null) {
     return (
-      <Notice tone="warning" icon="timer" message={t('camera.lastMinute', { time: timeLeft })} />
+      <Notice
+        isSilent
+        tone="warning"
+        icon="timer"
+        message={t('camera.lastMinute', { time: timeLeft })}
+      />
     );
   }
   if (!hasMicrophone) {
-    return <Notice tone="panel" icon="microphoneSlash" message={t('camera.microphoneOff')} />;
+    return (
+      <Notice isSilent tone="panel" icon="microphoneSlash" message={t('camera.microphoneOff')} />
+    );
   }
-  if (!session.hasFrames) return <Notice tone="panel" message={t('camera.noFrames')} />;
+  if (!session.hasFrames) return <Notice isSilent tone="panel" message={t('camera.noFrames')} />;
   if (isMeterLost || !session.hasMeter) {
-    return <Notice tone="panel" icon="microphoneSlash" message={t('camera.meterLost')} />;
+    return <Notice isSilent tone="panel" icon="microphoneSlash" message={t('camera.meterLost')} />;
   }
   return null;
 }
