@@ -8,7 +8,7 @@ const OPTIONS = {
   microphonePermission: PERMISSION_STATUSES,
   gallery: ['normal', 'denied', 'slow'],
   storage: ['normal', 'low'],
-  recorder: ['normal', 'slowStop'],
+  recorder: ['normal', 'slowStop', 'lastMinute'],
   database: ['normal', 'broken', 'newer', 'slow', 'readError', 'writeError', 'corrupt'],
   demo: ['0', '1', 'small', 'large'],
 } as const;
@@ -17,7 +17,6 @@ type EnumeratedParameters = { [Name in keyof typeof OPTIONS]: (typeof OPTIONS)[N
 
 /** The preview's URL parameters. docs/browser-preview.md describes each. */
 export type PreviewParameters = EnumeratedParameters & {
-  clockRate: number;
   languageTags: readonly string[];
 };
 
@@ -33,15 +32,9 @@ export function parseParameters(search: string): PreviewParameters {
     return [name, value ?? options[0]];
   });
 
-  const clockRate = Number(query.get('clockRate') ?? 1);
-  if (!Number.isFinite(clockRate) || clockRate <= 0) {
-    throw new Error(`URL parameter clockRate is ${clockRate}; expected a positive number.`);
-  }
-
   const locale = query.get('locale');
   return {
     ...(Object.fromEntries(entries) as EnumeratedParameters),
-    clockRate,
     languageTags: locale ? [locale] : navigator.languages,
   };
 }

@@ -1,4 +1,5 @@
 import type { Recording, RecordingOptions, RecordingResult } from '../../src/services/capture';
+import { skipTime } from '../clock';
 import { simulateSlowOperation } from '../delays';
 import type { PreviewParameters } from '../parameters';
 import type { FileStore } from '../services/create-file-store';
@@ -43,10 +44,9 @@ export async function startRecorder(
 
   const stopped = new Promise((resolve) => (recorder.onstop = resolve));
   recorder.start(CHUNK_INTERVAL_MS);
-  const durationTimer = setTimeout(
-    () => stopRecorder('durationLimit'),
-    maxDurationMs / parameters.clockRate,
-  );
+  const durationTimer = setTimeout(() => stopRecorder('durationLimit'), maxDurationMs);
+  if (parameters.recorder === 'lastMinute')
+    setTimeout(() => skipTime(maxDurationMs - 60_000), 1000);
 
   async function finishRecording(): Promise<RecordingResult> {
     await stopped;

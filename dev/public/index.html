@@ -29,6 +29,35 @@
         outline: none;
       }
 
+      /* A phone's header insets its buttons; the browser's header does not. */
+      [data-testid='header-actions'] {
+        margin-right: 16px;
+      }
+      div:has(+ div > [data-testid='header-actions']) > h1 {
+        padding-right: 16px;
+      }
+
+      /* A phone draws its own switch. This gives react-native-web's track and thumb that shape. */
+      div:has(> input[role='switch']) {
+        width: 50px !important;
+        height: 30px !important;
+
+        > :nth-child(1) {
+          height: 100% !important;
+          border-radius: 15px !important;
+        }
+        > :nth-child(2) {
+          width: 24px !important;
+          height: 24px !important;
+          margin: 3px !important;
+          background: white !important;
+        }
+        &:has(:checked) > :nth-child(2) {
+          margin-inline-start: -27px !important;
+          background: var(--role-on-accent) !important;
+        }
+      }
+
       @media (min-width: 600px) {
         html {
           display: grid;

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { selectLanguage, type DeviceLocale } from '../../src/i18n/languages';
 import type { Services } from '../../src/services/services';
 import { createCapture } from '../capture/create-capture';
+import { getMonotonicMs } from '../clock';
 import type { PreviewParameters } from '../parameters';
 import { createFileStore } from './create-file-store';
 import { createMedia } from './create-media';
@@ -35,7 +36,7 @@ export function createBrowserServices(parameters: PreviewParameters): Services {
     files,
     media: createMedia(parameters, files),
     createId: () => crypto.randomUUID(),
-    getMonotonicMs: () => performance.now() * parameters.clockRate,
+    getMonotonicMs,
     getLocales: () => locales,
     addAppStateListener(listener) {
       // react-native-web derives the app state from the document's visibilitychange event.

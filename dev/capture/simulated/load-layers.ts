@@ -9,6 +9,9 @@ export type Layer = { bitmap: ImageBitmap; bounds: Rectangle };
 
 export type Layers = Record<'room' | 'presenter' | 'eyes' | 'mouth', Layer>;
 
+// Requested at page load, so that the camera still opens after the browser goes offline.
+const drawingRequest = fetch('/presenter.svg').then((response) => response.text());
+
 async function rasterizeGroup(svg: string, groupId: string, bounds: Rectangle): Promise<Layer> {
   const { x, y, width, height } = bounds;
   const scale = FRAME_SIZE.width / DRAWING_SIZE.width;
@@ -25,7 +28,7 @@ async function rasterizeGroup(svg: string, groupId: string, bounds: Rectangle): 
 
 /** Rasterizes the drawing once, since its gradients and blur are too slow to draw per frame. */
 export async function loadLayers(): Promise<Layers> {
-  const svg = await (await fetch('/presenter.svg')).text();
+  const svg = await drawingRequest;
   const [room, presenter, eyes, mouth] = await Promise.all([
     rasterizeGroup(svg, 'room', { x: 0, y: 0, ...DRAWING_SIZE }),
     rasterizeGroup(svg, 'presenter', { x: 36, y: 216, width: 648, height: 1064 }),
