@@ -129,6 +129,7 @@ export function createAnalyzer({ hasMeter, roles, getPrompterStatus }: AnalyzerO
     },
     addAudioWindow: audioSampler.addWindow,
     startTake() {
+      audioSampler.restartSample();
       isAudioScored = true;
       sampleStartMs = 0;
       prompterStatus = getPrompterStatus(0);

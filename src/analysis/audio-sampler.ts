@@ -7,9 +7,11 @@ export const LEVEL_SAMPLE_COUNT = 2000 / SAMPLE_INTERVAL_MS;
 const MIN_VOICED_WINDOW_COUNT = 2;
 const MAX_NOISE_FLOOR_DBFS = -45;
 
-export type AudioSampler = {
+type AudioSampler = {
   /** Takes the next window, or null for a missing one. Returns whether it is voiced. */
   addWindow: (level: AudioLevel | null) => boolean;
+  /** Drops the windows of the current sample, and keeps the histories. */
+  restartSample: () => void;
   /** Ends the current sample. Returns null after 2 s without a valid reading. */
   closeSample: () => AudioSample | null;
 };
@@ -25,7 +27,14 @@ export function createAudioSampler(): AudioSampler {
   let peakDbfs = SILENCE_DBFS;
   let voicedWindowCount = 0;
 
+  function restartSample(): void {
+    peakDbfs = SILENCE_DBFS;
+    voicedWindowCount = 0;
+  }
+
   return {
+    restartSample,
+
     addWindow(level) {
       const isValid = isValidLevel(level);
       if (isValid) peakDbfs = Math.max(peakDbfs, level.peakDbfs);
@@ -42,8 +51,7 @@ export function createAudioSampler(): AudioSampler {
         voiced: voicedWindowCount >= MIN_VOICED_WINDOW_COUNT,
         noisy: (voiceDetector.getNoiseFloor() ?? SILENCE_DBFS) > MAX_NOISE_FLOOR_DBFS,
       };
-      peakDbfs = SILENCE_DBFS;
-      voicedWindowCount = 0;
+      restartSample();
       const isMeterLost =
         recentPeaks.length === LEVEL_SAMPLE_COUNT && sample.levelDbfs === SILENCE_DBFS;
       return isMeterLost ? null : sample;

@@ -21,7 +21,7 @@ const CONDITIONS_BY_ROLE: Record<CoachRole, readonly Condition[]> = {
   sound: ['clipping', 'noVoice', 'tooQuiet', 'noisyRoom'],
 };
 
-export type CoachOutput = {
+type CoachOutput = {
   /** The message that starts at this sample. */
   event: CoachingEvent | null;
   /** The message to show now. */

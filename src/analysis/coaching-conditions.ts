@@ -12,9 +12,9 @@ const LUMINANCE_LIMITS = { dark: 0.3, bright: 0.8 };
 const FACE_HEIGHT_LIMITS = { far: 0.17, close: 0.5 };
 const EYE_LINE_LIMITS = { high: 0.22, low: 0.44 };
 const CENTER_LIMITS = { left: 0.22, right: 0.78 };
-export const QUIET_LEVEL_DBFS = -24;
+const QUIET_LEVEL_DBFS = -24;
 
-export type Observation = {
+type Observation = {
   face: FaceMeasurement | null;
   /** Null without a working meter. */
   audio: AudioSample | null;
@@ -66,9 +66,8 @@ export function createConditionTracker(): (observation: Observation) => Set<Cond
     // A pause neither counts toward a quiet voice nor resets the count.
     if (audio?.voiced) quietCount = audio.levelDbfs < QUIET_LEVEL_DBFS ? quietCount + 1 : 0;
     pauseCount = audio?.voiced ? 0 : pauseCount + 1;
-    if (quietCount >= HOLD_SAMPLE_COUNT && pauseCount < LONG_PAUSE_SAMPLE_COUNT) {
-      held.add('tooQuiet');
-    }
+    const isSpeaking = audio !== null && pauseCount < LONG_PAUSE_SAMPLE_COUNT;
+    if (isSpeaking && quietCount >= HOLD_SAMPLE_COUNT) held.add('tooQuiet');
 
     noVoiceCount = audio !== null && !audio.voiced && prompterRunning ? noVoiceCount + 1 : 0;
     if (noVoiceCount >= NO_VOICE_SAMPLE_COUNT) held.add('noVoice');

@@ -10,7 +10,7 @@ import {
   scorePlacement,
   TARGET_EYE_LINE,
 } from './framing';
-import { isUnderexposed } from './lighting';
+import { isUnderexposed, scoreExposure } from './lighting';
 import { SAMPLE_INTERVAL_MS, type Category, type CoachingCode, type Sample } from './types';
 import { getTotalWeights } from './weights';
 
@@ -18,7 +18,7 @@ import { getTotalWeights } from './weights';
 const MIN_FIX_GAIN = 2;
 const SAMPLE_SECONDS = SAMPLE_INTERVAL_MS / 1000;
 
-export type Cause = CoachingCode | 'silence' | 'longPauses' | 'unevenVolume' | 'littleSpeech';
+type Cause = CoachingCode | 'silence' | 'longPauses' | 'unevenVolume' | 'littleSpeech';
 
 export type Deduction = {
   category: Category;
@@ -46,7 +46,12 @@ function addFramingLosses(sample: Sample, addLoss: AddLoss): void {
 
 function addLightingLosses({ meanLuminance, lighting }: Sample, addLoss: AddLoss): void {
   if (meanLuminance === null) return addLoss('noFace', 100 - lighting);
-  addLoss(isUnderexposed(meanLuminance) ? 'tooDark' : 'tooBright', 100 - lighting);
+  // Hard side light is dark on average and still clips, and more light would make that worse.
+  const darkLoss = isUnderexposed(meanLuminance)
+    ? 100 - Math.max(lighting, Math.round(scoreExposure(meanLuminance)))
+    : 0;
+  addLoss('tooDark', darkLoss);
+  addLoss('tooBright', 100 - lighting - darkLoss);
 }
 
 function addAudioLosses(sample: Sample, hasRecentVoice: boolean, addLoss: AddLoss): void {

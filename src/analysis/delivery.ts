@@ -11,7 +11,7 @@ const MAX_SPREAD_PENALTY = 30;
 const MIN_VOICED_RATIO = 0.4;
 const LOW_VOICED_PENALTY = 30;
 
-export type Delivery = {
+type Delivery = {
   score: number;
   silenceCount: number;
   silencePenalty: number;

@@ -13,11 +13,13 @@ export function hasClippedPixels({ clippedRatio }: Luminance): boolean {
   return clippedRatio > MAX_CLIPPED_RATIO;
 }
 
-export function scoreLighting(luminance: Luminance): number {
-  const { meanLuminance } = luminance;
-  const exposure = isUnderexposed(meanLuminance)
+export function scoreExposure(meanLuminance: number): number {
+  return isUnderexposed(meanLuminance)
     ? scoreRamp(meanLuminance, LUMINANCE.zeroBelow, LUMINANCE.minimum)
     : scoreRamp(meanLuminance, LUMINANCE.zeroAbove, LUMINANCE.maximum);
+}
+
+export function scoreLighting(luminance: Luminance): number {
   const penalty = hasClippedPixels(luminance) ? CLIPPED_PIXELS_PENALTY : 0;
-  return Math.round(Math.max(0, exposure - penalty));
+  return Math.round(Math.max(0, scoreExposure(luminance.meanLuminance) - penalty));
 }

@@ -2,7 +2,7 @@ import { computeMean } from '../lib/math';
 import { SAMPLE_INTERVAL_MS, type Moment, type Sample } from './types';
 
 export const MAX_MOMENT_COUNT = 3;
-export const MIN_MOMENT_SCORE = 60;
+const MIN_MOMENT_SCORE = 60;
 
 const MOMENT_MS = 5000;
 const WINDOW_SAMPLE_COUNT = MOMENT_MS / SAMPLE_INTERVAL_MS;

@@ -11,7 +11,7 @@ const MIN_VOICE_DBFS = -55;
 const VOICE_MARGIN_DB = 6;
 const HANGOVER_WINDOW_COUNT = 3;
 
-export type VoiceDetector = {
+type VoiceDetector = {
   /** Takes the RMS of the next window, or null for a missing one. Returns whether it is voiced. */
   addWindow: (rmsDbfs: number | null) => boolean;
   /** The lowest RMS among the unvoiced windows of the last 10 s, or null when there is none. */
