@@ -3,7 +3,7 @@ import { computeSum } from '../lib/math';
 import type { ScriptLine } from './parse-script';
 import { findSentenceStarts } from './sentences';
 import { splitSegments, type Segment } from './stage-directions';
-import { countFittingTokens, splitTokens, type Token } from './text-layout';
+import { breakWideWords, countFittingTokens, measureWords, type Token } from './text-layout';
 import { countUnits, countWordEquivalents } from './word-count';
 
 export const LINE_HEIGHT_RATIO = 1.25;
@@ -23,17 +23,22 @@ export type Page = {
 };
 
 /** `area` is the space for the text, in points, and `fontSize` the preferred size. */
-export type PageLayout = { area: Size; fontSize: number; isJapanese: boolean };
+type PageLayout = { area: Size; fontSize: number; isJapanese: boolean };
 
 function countRows(area: Size, fontSize: number): number {
   return Math.max(1, Math.floor(area.height / (fontSize * LINE_HEIGHT_RATIO)));
 }
 
 function findFittingFontSize(text: string, { area, fontSize }: PageLayout): number | null {
+  const words = measureWords(text);
+  const totalWidth = computeSum(words.map(({ width }) => width));
   for (let size = fontSize; size >= MIN_FONT_SIZE; size--) {
-    const tokens = splitTokens(text, area.width / size);
-    const fittingCount = countFittingTokens(tokens, 0, area.width / size, countRows(area, size));
-    if (fittingCount === tokens.length) return size;
+    const rowWidth = area.width / size;
+    const rowCount = countRows(area, size);
+    // Wrapping a very long word at every size is slow, and the total rules most sizes out.
+    if (totalWidth > rowWidth * rowCount) continue;
+    const tokens = breakWideWords(words, rowWidth);
+    if (countFittingTokens(tokens, 0, rowWidth, rowCount) === tokens.length) return size;
   }
   return null;
 }
@@ -41,7 +46,7 @@ function findFittingFontSize(text: string, { area, fontSize }: PageLayout): numb
 /** Returns the end offset of each page of `text`. */
 function findPageEnds(text: string, { area, fontSize }: PageLayout): number[] {
   const rowWidth = area.width / fontSize;
-  const tokens = splitTokens(text, rowWidth);
+  const tokens = breakWideWords(measureWords(text), rowWidth);
   const sentenceStarts = new Set([...findSentenceStarts(text), text.length]);
   const endsSentence = (token: Token): boolean => sentenceStarts.has(token.end);
   const endsClause = (token: Token): boolean => CLAUSE_END.test(token.text);
@@ -73,19 +78,17 @@ function computePageWeight(segments: readonly Segment[], isJapanese: boolean): n
 
 /** Splits a line into pages that fit `layout.area` and share the line's time by word count. */
 export function paginateLine({ text, wordCount }: ScriptLine, layout: PageLayout): Page[] {
-  const fontSize = wordCount <= MAX_UNPAGED_WORD_COUNT ? findFittingFontSize(text, layout) : null;
-  if (fontSize !== null) return [{ segments: splitSegments(text), fontSize, startProgress: 0 }];
-
-  const pageSegments = findPageEnds(text, layout).map((end, index, pageEnds) =>
-    splitSegments(text, pageEnds[index - 1] ?? 0, end),
-  );
+  const fittingSize =
+    wordCount <= MAX_UNPAGED_WORD_COUNT ? findFittingFontSize(text, layout) : null;
+  const pageEnds = fittingSize === null ? findPageEnds(text, layout) : [text.length];
+  const pageSegments = splitSegments(text, pageEnds);
   const weights = pageSegments.map((segments) => computePageWeight(segments, layout.isJapanese));
   const totalWeight = computeSum(weights);
   let startWeight = 0;
   return pageSegments.map((segments, index) => {
     const startProgress = startWeight / totalWeight;
     startWeight += weights[index] ?? 0;
-    return { segments, fontSize: layout.fontSize, startProgress };
+    return { segments, fontSize: fittingSize ?? layout.fontSize, startProgress };
   });
 }
 

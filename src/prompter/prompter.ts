@@ -13,7 +13,7 @@ export type PrompterControls = {
 };
 
 /** `ready` is before the take, `waiting` is a voice-pacing hold, and `ended` holds the last line. */
-export type PrompterMode = 'ready' | 'running' | 'paused' | 'waiting' | 'ended';
+type PrompterMode = 'ready' | 'running' | 'paused' | 'waiting' | 'ended';
 
 export type PrompterView = TimelinePosition & { mode: PrompterMode };
 

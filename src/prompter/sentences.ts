@@ -2,37 +2,52 @@ import { LINE_BREAK } from './lines';
 import { STAGE_DIRECTION } from './stage-directions';
 import { HAN, KANA } from './word-count';
 
-const CLOSERS = `"'”’»)）」』`;
-const SENTENCE_END = new RegExp(
-  [
-    `[。｡！？][。｡！？!?]*[${CLOSERS}]*\\s*`,
-    `[.!?…．]+[${CLOSERS}]*\\s+`,
-    // Chinese and Japanese typed with ASCII marks have no space after them.
-    `[!?．]+(?=[${HAN}${KANA}])`,
-  ].join('|'),
-  'gu',
-);
-/** Text whose following period ends no sentence: a title, an initial or a dotted abbreviation. */
-const ABBREVIATION = /(?:^|[\s(])(?:(?:mrs?|ms|dr|prof|st|vs|jr|sr|approx)|(?:[a-z]\.)+[a-z])$/i;
+const MARKS = '.!?…．。｡！？؟।';
+/** Closing quotes and brackets, and Markdown's emphasis marks. */
+const CLOSERS = `"'”’»)）」』*_`;
+const EMOJI_PARTS = '\\p{Extended_Pictographic}\\p{Emoji_Modifier}\\p{M}\\u200D';
+/** Nothing after the marks is required, so a long run of them causes no backtracking. */
+const ENDING = new RegExp(`[${MARKS}]+[${CLOSERS}]*[\\s${EMOJI_PARTS}]*`, 'gu');
+const ENDING_WITH_BREAK = /[\s。｡！？]/;
+/** Chinese and Japanese typed with these marks have no space after them. */
+const ENDING_BEFORE_CJK = /[!?．]$/;
+const CJK_START = new RegExp(`^[${HAN}${KANA}]`, 'u');
+
+/** Text whose following period ends no sentence: a title or a dotted abbreviation. */
+const ABBREVIATION = /(?:^|[\s(])(?:mrs?|ms|dr|prof|st|vs|jr|sr|approx|(?:[a-z]\.)+[a-z])$/i;
 const INITIAL = /(?:^|\s)[A-HJ-Z]$/;
-const LIST_NUMBER = /^\s*\d+$/;
-/** After a quotation or an ellipsis, these continue the sentence. */
-const CONTINUATION = /^(?:\p{Ll}|[とっ、，]|라고|하고)/u;
+/** Like a quotation or an ellipsis, these abbreviations may or may not end their sentence. */
+const FINAL_ABBREVIATION = /\s(?:etc|inc|ltd|co|corp)$/i;
 const SOFT_ENDING = new RegExp(`[${CLOSERS}…]|\\.\\.`);
+const CONTINUATION = /^(?:\p{Ll}|[とっ、，]|라고|하고)/u;
+const LETTER = /\p{L}/u;
 const CONTEXT_LENGTH = 12;
+
+function isSentenceEnd(before: string, ending: string, after: string): boolean {
+  if (ending.trim() === '.' && (ABBREVIATION.test(before) || INITIAL.test(before))) return false;
+  const isSoft = SOFT_ENDING.test(ending) || FINAL_ABBREVIATION.test(before);
+  if (isSoft && CONTINUATION.test(after)) return false;
+  return (
+    ENDING_WITH_BREAK.test(ending) || (ENDING_BEFORE_CJK.test(ending) && CJK_START.test(after))
+  );
+}
 
 /** Returns the offset at which each sentence of `line` after the first one starts. */
 export function findSentenceStarts(line: string): number[] {
-  const speech = line.replace(STAGE_DIRECTION, (direction) => '_'.repeat(direction.length));
+  const speech = line.replace(STAGE_DIRECTION, (direction) => '#'.repeat(direction.length));
   const starts: number[] = [];
-  for (const { 0: ending, index } of speech.matchAll(SENTENCE_END)) {
-    const start = index + ending.length;
+  let offset = 0;
+  // A sentence needs a letter, so a list number stays with its item.
+  let hasLetter = false;
+  for (const { 0: ending, index } of speech.matchAll(ENDING)) {
+    hasLetter ||= LETTER.test(speech.slice(offset, index));
+    offset = index + ending.length;
     const before = speech.slice(Math.max(0, index - CONTEXT_LENGTH), index);
-    const isAbbreviation =
-      ending.trim() === '.' && [ABBREVIATION, INITIAL, LIST_NUMBER].some((re) => re.test(before));
-    const isContinued =
-      SOFT_ENDING.test(ending) && CONTINUATION.test(speech.slice(start, start + CONTEXT_LENGTH));
-    if (start < line.length && !isAbbreviation && !isContinued) starts.push(start);
+    const after = speech.slice(offset, offset + CONTEXT_LENGTH);
+    if (hasLetter && after !== '' && isSentenceEnd(before, ending, after)) {
+      starts.push(offset);
+      hasLetter = false;
+    }
   }
   return starts;
 }

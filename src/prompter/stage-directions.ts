@@ -3,21 +3,25 @@ export const STAGE_DIRECTION = /[[［【][^[\]［］【】]*[\]］】]/g;
 
 export type Segment = { text: string; isDirection: boolean };
 
-/** Splits `line.slice(start, end)` into speech and stage directions, judged on the whole line. */
-export function splitSegments(line: string, start = 0, end = line.length): Segment[] {
-  const segments: Segment[] = [];
+/** Cuts `line` at `partEnds`, and each part into speech and stage directions. */
+export function splitSegments(line: string, partEnds: readonly number[]): Segment[][] {
+  // A direction can span parts, so it is found on the whole line.
+  const edges = [...line.matchAll(STAGE_DIRECTION)].flatMap(({ 0: text, index }) => [
+    index,
+    index + text.length,
+  ]);
+  let edgeIndex = 0;
   let offset = 0;
 
-  function addSegment(segmentEnd: number, isDirection: boolean): void {
-    const text = line.slice(Math.max(offset, start), Math.min(segmentEnd, end));
-    if (text !== '') segments.push({ text, isDirection });
-    offset = segmentEnd;
-  }
-
-  for (const match of line.matchAll(STAGE_DIRECTION)) {
-    addSegment(match.index, false);
-    addSegment(match.index + match[0].length, true);
-  }
-  addSegment(line.length, false);
-  return segments;
+  return partEnds.map((partEnd) => {
+    const segments: Segment[] = [];
+    while (offset < partEnd) {
+      const edge = edges[edgeIndex] ?? Infinity;
+      const text = line.slice(offset, Math.min(edge, partEnd));
+      if (text !== '') segments.push({ text, isDirection: edgeIndex % 2 === 1 });
+      offset = Math.min(edge, partEnd);
+      if (offset === edge) edgeIndex++;
+    }
+    return segments;
+  });
 }

@@ -1,4 +1,3 @@
-import { clamp } from '../lib/math';
 import { estimateDurationMs, getLineDurationMs } from './pace';
 import type { ScriptLine } from './parse-script';
 
@@ -9,10 +8,10 @@ export type TimelinePosition = {
   remainingMs: number;
 };
 
-export type Timeline = {
+type Timeline = {
   /** Moves on by `elapsedMs` of reading at `wpm`, across as many lines as that takes. */
   advance: (elapsedMs: number, wpm: number) => void;
-  /** Moves to the start of a line. An index outside the script is clamped. */
+  /** Moves to the start of a line. A negative index means 0, and one past the end does nothing. */
   moveToLine: (lineIndex: number) => void;
   getPosition: (wpm: number) => TimelinePosition;
   hasEnded: () => boolean;
@@ -58,7 +57,8 @@ export function createTimeline(lines: readonly ScriptLine[]): Timeline {
     },
 
     moveToLine(index) {
-      lineIndex = clamp(index, 0, lastIndex);
+      if (index > lastIndex) return;
+      lineIndex = Math.max(0, index);
       lineProgress = 0;
     },
 

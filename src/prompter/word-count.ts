@@ -4,12 +4,15 @@ export const HAN = '\\p{Script=Han}';
 export const KANA = '\\p{Script=Hiragana}\\p{Script=Katakana}ー';
 export const HANGUL = '가-힣';
 
-const CJK_RUN = new RegExp(`[${HAN}${KANA}${HANGUL}]+`, 'gu');
-const HAN_CHARACTER = new RegExp(`[${HAN}]`, 'gu');
-const HANGUL_SYLLABLE = new RegExp(`[${HANGUL}]`, 'g');
 /** Small kana other than っ merge into the preceding syllable. */
-const SMALL_KANA = /[ぁぃぅぇぉゃゅょゎゕゖァィゥェォャュョヮヵヶㇰ-ㇿ]/g;
-const WORD = /[\p{L}\p{N}]\S*/gu;
+const SMALL_KANA = 'ぁぃぅぇぉゃゅょゎゕゖァィゥェォャュョヮヵヶㇰ-ㇿ';
+
+/** Captures a run of Han, a run of Hangul, a small kana or another kana. Any other match is a word. */
+const UNIT = new RegExp(
+  `([${HAN}]+)|([${HANGUL}]+)|([${SMALL_KANA}])|([${KANA}])` +
+    `|[\\p{L}\\p{N}][^\\s${HAN}${KANA}${HANGUL}]*`,
+  'gu',
+);
 /** Emoji that are built on a digit or a letter. */
 const ALPHANUMERIC_EMOJI = /\d\uFE0F?\u20E3|\u2139/g;
 /** Half-width katakana, and the Kangxi radicals that text copied from a PDF has for Han. */
@@ -19,17 +22,13 @@ const MIN_JAPANESE_KANA_RATIO = 0.1;
 /** Thousandths of a word. Integers keep sums exact. */
 const WEIGHTS = { word: 1000, hanzi: 625, kanji: 700, kana: 400, hangul: 500 };
 
-export type TextUnits = {
+type TextUnits = {
   word: number;
   han: number;
   kana: number;
   smallKana: number;
   hangul: number;
 };
-
-function countMatches(text: string, pattern: RegExp): number {
-  return text.match(pattern)?.length ?? 0;
-}
 
 /** Counts the spoken units of one NFC line. */
 export function countUnits(line: string): TextUnits {
@@ -38,16 +37,16 @@ export function countUnits(line: string): TextUnits {
     .replace(ALPHANUMERIC_EMOJI, '')
     .replace(COMPATIBILITY_FORMS, (run) => run.normalize('NFKC'));
 
-  const cjkText = speech.match(CJK_RUN)?.join('');
-  if (cjkText === undefined) {
-    return { word: countMatches(speech, WORD), han: 0, kana: 0, smallKana: 0, hangul: 0 };
+  const units = { word: 0, han: 0, kana: 0, smallKana: 0, hangul: 0 };
+  for (let match = UNIT.exec(speech); match !== null; match = UNIT.exec(speech)) {
+    const { 1: han, 2: hangul, 3: smallKana, 4: kana } = match;
+    if (han) units.han += [...han].length;
+    else if (hangul) units.hangul += hangul.length;
+    else if (smallKana) units.smallKana++;
+    else if (kana) units.kana++;
+    else units.word++;
   }
-
-  const han = countMatches(cjkText, HAN_CHARACTER);
-  const hangul = countMatches(cjkText, HANGUL_SYLLABLE);
-  const smallKana = countMatches(cjkText, SMALL_KANA);
-  const kana = [...cjkText].length - han - hangul - smallKana;
-  return { word: countMatches(speech.replace(CJK_RUN, ' '), WORD), han, kana, smallKana, hangul };
+  return units;
 }
 
 export function sumUnits(unitsList: readonly TextUnits[]): TextUnits {
