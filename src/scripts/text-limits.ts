@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { LINE_BREAK, splitLines } from '../prompter/lines';
 import { STAGE_DIRECTION } from '../prompter/stage-directions';
+import { diffEdit } from './text-limits-diff';
 
 /** Both limits are in UTF-16 code units. */
 export const MAX_TITLE_LENGTH = 80;
@@ -17,29 +18,7 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, length);
 }
 
-function isLowSurrogate(text: string, index: number): boolean {
-  return (text.charCodeAt(index) & 0xfc00) === 0xdc00;
-}
-
-/** Splits `next` around the part that an edit of `previous` inserted. */
-function splitAroundInsertion(previous: string, next: string): [string, string, string] {
-  const sharedLength = Math.min(previous.length, next.length);
-  let start = 0;
-  while (start < sharedLength && previous[start] === next[start]) start++;
-  let suffixLength = 0;
-  while (
-    suffixLength < sharedLength - start &&
-    previous.at(-1 - suffixLength) === next.at(-1 - suffixLength)
-  ) {
-    suffixLength++;
-  }
-  let end = next.length - suffixLength;
-  if (isLowSurrogate(next, start)) start--;
-  if (isLowSurrogate(next, end)) end++;
-  return [next.slice(0, start), next.slice(start, end), next.slice(end)];
-}
-
-export type LimitedText = { text: string; isTruncated: boolean };
+type LimitedText = { text: string; isTruncated: boolean };
 
 /** Fits an edit into `maxLength` by shortening what it inserted, so no earlier text is lost. */
 export function limitEdit(previous: string, edited: string, maxLength: number): LimitedText {
@@ -47,10 +26,11 @@ export function limitEdit(previous: string, edited: string, maxLength: number): 
   const next = edited.replaceAll('\0', '');
   if (next.length <= maxLength) return { text: next, isTruncated: false };
 
-  const [before, insertion, after] = splitAroundInsertion(previous, next);
-  const compact = insertion.normalize('NFC').replaceAll('\r\n', '\n');
-  const kept = truncateText(compact, maxLength - before.length - after.length);
-  return { text: before + kept + after, isTruncated: kept.length < compact.length };
+  const { before, insertion, after } = diffEdit(previous, next);
+  const head = before + insertion.normalize('NFC').replaceAll('\r\n', '\n');
+  // The insertion can extend the last grapheme of `before`, so the two are cut together.
+  const keptLength = Math.max(before.length, truncateText(head, maxLength - after.length).length);
+  return { text: head.slice(0, keptLength) + after, isTruncated: keptLength < head.length };
 }
 
 export function limitTitleEdit(previous: string, edited: string): LimitedText {
