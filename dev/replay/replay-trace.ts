@@ -5,6 +5,7 @@ import { parseScript } from '../../src/prompter/parse-script';
 import { createPrompter } from '../../src/prompter/prompter';
 import type { Highlight } from '../../src/storage/models';
 import { computeTakeResult } from '../../src/takes/take-result';
+import { listSensorInputs } from './sensor-inputs';
 import type { Trace } from './trace';
 
 export type ReplayResult = {
@@ -33,14 +34,11 @@ export function replayTrace(trace: Trace): ReplayResult {
   prompter.start(0);
   analyzer.startTake();
 
-  const inputs = [...trace.frames, ...(trace.audioWindows ?? [])]
-    .filter(({ tMs }) => tMs < durationMs)
-    .sort((a, b) => a.tMs - b.tMs);
   const results: SampleResult[] = [];
-  for (const input of inputs) {
+  for (const input of listSensorInputs(trace)) {
     results.push(...analyzer.collectSamples(input.tMs));
-    if (!('face' in input)) analyzer.addAudioWindow(input);
-    else analyzer.addFrame(input.face === null ? null : { ...input, box: input.face });
+    if ('face' in input) analyzer.addFrame(input.face);
+    else analyzer.addAudioWindow(input.level);
   }
   results.push(...analyzer.finishTake(durationMs));
 

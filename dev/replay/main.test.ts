@@ -1,0 +1,49 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const directory = mkdtempSync(join(tmpdir(), 'replay-'));
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function runReplay(...parameters: string[]) {
+  const command = ['--import', 'tsx', 'dev/replay/main.ts', ...parameters];
+  return spawnSync(process.execPath, command, { encoding: 'utf8' });
+}
+
+function writeTrace(content: string): string {
+  const tracePath = join(directory, 'trace.json');
+  writeFileSync(tracePath, content);
+  return tracePath;
+}
+
+test('prints one JSON object, also for a file with a byte order mark', () => {
+  const { stdout } = runReplay(
+    writeTrace('\uFEFF{"durationMs":500,"frames":[],"audioWindows":null}'),
+  );
+
+  expect(Object.keys(JSON.parse(stdout))).toEqual([
+    'script',
+    'samples',
+    'coachingEvents',
+    'highlights',
+    'take',
+  ]);
+});
+
+test('prints its usage without a path', () => {
+  expect(runReplay()).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('Usage: npm run -s replay'),
+  });
+});
+
+test('fails on a file that is not JSON', () => {
+  expect(runReplay(writeTrace('tMs,peakDbfs'))).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('JSON'),
+  });
+});
