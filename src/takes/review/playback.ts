@@ -101,8 +101,13 @@ export function createPlayback(player: VideoPlayer, hasFile: boolean): Playback 
   }
 
   function handleEnd(): void {
+    const [range, ...laterRanges] = store.getState().queue;
+    // When a range ends the video, its last position has already started the next range.
+    const isStale =
+      range !== undefined && !hasEnteredRange && range.startMs < player.duration * 1000;
+    if (isStale) return setPlaying(true);
     hasReachedEnd = true;
-    playRanges(store.getState().queue.slice(1));
+    playRanges(laterRanges);
   }
 
   return {
