@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { FakePhone } from '../fakes/fake-phone';
-import { advanceTime, renderApp } from '../render-app';
+import { renderApp } from '../render-app';
+import { pressButton } from '../steps/interactions';
 
 describe('acceptance check 1: fresh install', () => {
   it.each(['New script', 'Add sample script', 'Record without script'])(
@@ -16,9 +17,8 @@ describe('acceptance check 1: fresh install', () => {
   it('shows "No takes yet" in the Takes list', async () => {
     await renderApp(new FakePhone());
 
-    fireEvent.press(screen.getByRole('button', { name: 'Takes' }));
-    await advanceTime();
+    await pressButton('Takes');
 
-    expect(await screen.findByText('No takes yet')).toBeOnTheScreen();
+    expect(screen.getByText('No takes yet')).toBeOnTheScreen();
   });
 });

@@ -1,20 +1,27 @@
 import type { VideoPlayerStatus } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 
 type Listener = (payload: object) => void;
 
 const TIME_UPDATE_MS = 100;
+const DEFAULT_DURATION_SECONDS = 60;
 
 /** Loads after `loadDelayMs`, and advances its position on Jest's timers while it plays. */
 export class FakeVideoPlayer {
   static loadDelayMs = 0;
-  static durationSeconds = 60;
+  static durationSeconds = DEFAULT_DURATION_SECONDS;
   /** The players that have not been released. */
   static readonly instances = new Set<FakeVideoPlayer>();
+
+  static restoreDefaults(): void {
+    FakeVideoPlayer.loadDelayMs = 0;
+    FakeVideoPlayer.durationSeconds = DEFAULT_DURATION_SECONDS;
+  }
 
   status: VideoPlayerStatus = 'loading';
   duration = 0;
   playing = false;
+  isFullScreen = false;
   timeUpdateEventInterval = 0;
   private positionMs = 0;
   private readonly listeners = new Set<[string, Listener]>();
@@ -36,6 +43,10 @@ export class FakeVideoPlayer {
 
   pause(): void {
     this.setPlaying(false);
+  }
+
+  enterFullScreen(): void {
+    this.isFullScreen = true;
   }
 
   addListener(event: string, listener: Listener): { remove: () => void } {
@@ -86,6 +97,18 @@ export function useVideoPlayer(source: string | null): FakeVideoPlayer {
   return player;
 }
 
-export function VideoView(): null {
+type VideoViewProps = {
+  ref?: Ref<{ enterFullscreen: () => Promise<void> }>;
+  player: FakeVideoPlayer;
+  onFullscreenEnter?: () => void;
+};
+
+export function VideoView({ ref, player, onFullscreenEnter }: VideoViewProps): null {
+  useImperativeHandle(ref, () => ({
+    async enterFullscreen() {
+      player.enterFullScreen();
+      onFullscreenEnter?.();
+    },
+  }));
   return null;
 }
