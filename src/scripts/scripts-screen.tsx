@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryPlaceholder } from '../components/query-placeholder';
 import { getCameraRoute, getScriptRoute, NEW_SCRIPT_ID } from '../components/routes';
@@ -22,6 +23,8 @@ import { ScriptsWelcome } from './scripts-welcome';
 
 /** The height of the empty state without its picture. */
 const WELCOME_CONTENT_HEIGHT = 400;
+/** iOS lays the list out under its large-title bar, the status bar and the home bar. */
+const IOS_LARGE_TITLE_BAR_HEIGHT = 96;
 const PICTURE_HEIGHT = { minimum: 124, maximum: 280 };
 
 function openNewScript(): void {
@@ -66,8 +69,11 @@ export function ScriptsScreen(): ReactNode {
   const { scripts = [], scriptCount = 0, latestTake, now = 0 } = query.data ?? {};
   const hasFloatingButton = scriptCount > 0 && Platform.OS !== 'ios';
   const contentStyle = useScreenContentStyle(hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
+  const insets = useSafeAreaInsets();
+  const coveredHeight = IOS_LARGE_TITLE_BAR_HEIGHT + insets.top + insets.bottom;
+  const visibleHeight = Platform.OS === 'ios' ? height - coveredHeight : height;
   const { minimum, maximum } = PICTURE_HEIGHT;
-  const pictureHeight = clamp(height - WELCOME_CONTENT_HEIGHT, minimum, maximum);
+  const pictureHeight = clamp(visibleHeight - WELCOME_CONTENT_HEIGHT, minimum, maximum);
 
   const listHeader = (
     <View className="gap-2">
@@ -105,7 +111,7 @@ export function ScriptsScreen(): ReactNode {
         initialNumToRender={8}
         windowSize={7}
         contentInsetAdjustmentBehavior="automatic"
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, { flexGrow: 0, minHeight: visibleHeight }]}
       />
       {hasFloatingButton && (
         <FloatingButton icon="plus" label={t('scripts.new')} onPress={openNewScript} />

@@ -8,7 +8,7 @@ type SliderProps = {
   value: number;
   minimum: number;
   maximum: number;
-  step?: number;
+  step: number;
   onChange: (value: number) => void;
   onCommit?: (value: number) => void;
   isOnPanel?: boolean;

@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -25,6 +25,7 @@ import { ScriptStatistics } from './script-statistics';
 import { TitleField } from './title-field';
 import { useScriptDraft } from './use-script-draft';
 import { useTextEdits } from './use-text-edits';
+import { useTypingState } from './use-typing-state';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_BODY_LENGTH;
 /** While typing in less than these heights, the pace card and then the statistics make room. */
@@ -35,7 +36,7 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
   const { bottom } = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
   const [{ height }, handleLayout] = useLayoutSize();
-  const [isTyping, setIsTyping] = useState(false);
+  const { isTyping, focusHandlers } = useTypingState();
 
   const draft = useScriptDraft(script, isStored);
   const { title, body, wpm, status } = useStore(draft.store);
@@ -43,12 +44,6 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
   const deferredBody = useDeferredValue(body);
   const parsed = useMemo(() => parseScript(deferredBody), [deferredBody]);
   const durationMs = estimateDurationMs(parsed.wordCount, wpm);
-
-  // Android's back button hides the keyboard without blurring the field.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
-    return () => subscription.remove();
-  }, []);
 
   async function openCamera(): Promise<void> {
     Keyboard.dismiss();
@@ -68,7 +63,6 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
 
   const notice = getNotice();
   const isCompact = isTyping && height < MIN_HEIGHTS.paceCard;
-  const focusHandlers = { onFocus: () => setIsTyping(true), onBlur: () => setIsTyping(false) };
 
   return (
     <KeyboardAvoidingView

@@ -16,6 +16,8 @@ import { ThemeScope } from '../../theme/theme-scope';
 import type { Playback } from './playback';
 
 const MAX_FONT_SCALE = 1.3;
+/** More than one step for each point of the track. */
+const SCRUBBER_STEP_COUNT = 300;
 const VIDEO_ASPECT_RATIO = 9 / 16;
 
 type PlayerProps = { playback: Playback; durationMs: number };
@@ -34,6 +36,7 @@ function Scrubber({ playback, durationMs }: PlayerProps): ReactNode {
         value={positionMs}
         minimum={0}
         maximum={Math.max(1, durationMs)}
+        step={Math.max(1, Math.round(durationMs / SCRUBBER_STEP_COUNT))}
         onChange={playback.seekTo}
         isOnPanel
       />
