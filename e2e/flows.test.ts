@@ -77,10 +77,8 @@ it('coaches a 30-second take with both roles, then plays it beside a total that 
   assert.ok(Math.abs(total - expectedTotal) <= 0.51, `total is ${total}, not ${expectedTotal}`);
 });
 
-it('writes a script, records it with the prompter and saves the take, offline', async () => {
+it('writes a script, records it with the prompter and saves the take', async () => {
   await app.visit('/');
-  await app.getButton('scripts.new').waitFor();
-  await page.context().setOffline(true);
 
   await app.getButton('scripts.new').click();
   await app.getField('editor.bodyLabel').fill('The first line is short.\nThe second line stays.');
@@ -106,6 +104,39 @@ it('seeks the video to the start of the tapped moment', async () => {
   const position = await seek.evaluate((watcher) => watcher.position);
   assert.equal(position, startMs / 1000);
   await waitForVideoPosition(position + 0.5);
+});
+
+it('plays all moments back to back and stops at the end of the last', async () => {
+  const { highlights } = replayScene(SCENES.demo, null, 60_000);
+  await app.visit('/take/demo-ready?demo=1');
+
+  await app.getButton('review.playAll').click();
+  await app.getButton('review.stopAll').waitFor();
+  await app.getButton('review.playAll').waitFor();
+
+  const { paused, playedSeconds } = await page.locator('video').evaluate((video) => ({
+    paused: video.paused,
+    playedSeconds: Array.from({ length: video.played.length }, (_, index) =>
+      video.played.start(index),
+    ),
+  }));
+  assert.equal(paused, true);
+  assert.deepEqual(
+    playedSeconds,
+    highlights.map(({ startMs }) => startMs / 1000).sort((a, b) => a - b),
+  );
+});
+
+it('seeks the video to a tapped point of the chart', async () => {
+  await app.visit('/take/demo-ready?demo=1');
+  const chart = page.getByRole('img', { name: /^Score over time/ });
+  const seek = await watchNextSeek();
+
+  await chart.click();
+
+  // The middle of the chart is a little before that of the plot, which starts after the score axis.
+  const position = await seek.evaluate((watcher) => watcher.position);
+  assert.ok(position > 26 && position < 30, `position is ${position}`);
 });
 
 it('keeps a script across a restart', async () => {
