@@ -16,7 +16,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={rowProps.isDisabled}
