@@ -18,8 +18,29 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   message: 'Imports run downward. See docs/architecture.md.',
 }));
 
+const boundaryZones = [
+  {
+    target: './src',
+    from: ['./benchmarks', './dev', './e2e', './test'],
+    message: 'The app imports no development code.',
+  },
+  {
+    target: [...LAYERS.flat(), './src/register-app.tsx'],
+    from: './src/device',
+    message: 'Only index.ts imports src/device. Use Services.',
+  },
+  {
+    target: './src/device',
+    from: './src',
+    except: ['./device', './services', './storage', './analysis', './lib'],
+    message: 'src/device imports only services, storage, analysis and lib.',
+  },
+];
+
+const COLOR_PATTERN = /^(#[0-9a-fA-F]{3,8}$|rgba?\()|\[#[0-9a-fA-F]{3,8}\]/;
+
 const RAW_COLOR = {
-  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()|\\[#[0-9a-fA-F]{3,8}\\]/]',
+  selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
   message: 'Use a role from src/theme/roles.ts instead of a color literal.',
 };
 
@@ -27,6 +48,7 @@ const ENVIRONMENT_SWITCHES = [
   "Identifier[name='__DEV__']",
   "MemberExpression[object.name='process'][property.name='env']",
   "BinaryExpression[left.property.name='OS'][right.value='web']",
+  "CallExpression[callee.object.name='Platform'] > ObjectExpression > Property[key.name='web']",
 ].map((selector) => ({
   selector,
   message: 'src/ has no environment switch. Pass the difference in through Services.',
@@ -60,16 +82,7 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            ...layerZones,
-            { target: './src', from: ['./dev', './test'] },
-            { target: LAYERS.flat(), from: './src/device', message: 'Use Services.' },
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...boundaryZones] }],
       'no-restricted-syntax': ['error', RAW_COLOR, ...ENVIRONMENT_SWITCHES],
     },
   },
