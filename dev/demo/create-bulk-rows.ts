@@ -1,7 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/calendar';
 import { createPendingTake, type Script, type Take } from '../../src/storage/models';
+import { getVideoPath } from '../../src/takes/take-paths';
 import { SCENES } from '../capture/simulated/scenes';
 import type { DemoScripts } from './create-demo-scripts';
-import { HOUR_MS, MINUTE_MS, type DemoRows } from './demo-rows';
+import type { DemoRows } from './demo-rows';
 import { replayScene } from './replay-scene';
 
 const TAKE_DURATION_MS = 30_000;
@@ -30,9 +32,10 @@ export function createBulkRows(
     const scores = replayScene(scene, intro, TAKE_DURATION_MS).take;
     return scripts.map((script, scriptIndex): Take => {
       const id = `bulk-take-${2 * scriptIndex + sceneIndex + 1}`;
+      const filePath = getVideoPath(id, 'mp4');
       const createdAt = script.updatedAt + (sceneIndex + 1) * MINUTE_MS;
       return {
-        ...createPendingTake({ id, scriptId: script.id, filePath: `takes/${id}.mp4`, createdAt }),
+        ...createPendingTake({ id, scriptId: script.id, filePath, createdAt }),
         ...scores,
         durationMs: TAKE_DURATION_MS,
         sizeBytes: TAKE_SIZE_BYTES,

@@ -1,4 +1,5 @@
 import { createPendingTake, type Take } from '../../src/storage/models';
+import { getThumbnailPath, getVideoPath } from '../../src/takes/take-paths';
 import { SCENE_DURATION_MS } from '../capture/simulated/scene';
 import type { FileStore } from '../services/create-file-store';
 import { extractThumbnail } from '../services/extract-thumbnail';
@@ -21,8 +22,8 @@ export async function createDemoData(
   const fileWrites: Promise<void>[] = [];
 
   /** Starts writing a thumbnail and returns its path. */
-  function writeThumbnail(name: string, takeTimeMs: number): string {
-    const path = `thumbnails/${name}.jpg`;
+  function writeThumbnail(takeId: string, takeTimeMs: number, rank?: number): string {
+    const path = getThumbnailPath(takeId, rank);
     const timeMs = takeTimeMs % SCENE_DURATION_MS;
     const thumbnail = thumbnails.get(timeMs) ?? extractThumbnail(videoUri, timeMs);
     thumbnails.set(timeMs, thumbnail);
@@ -42,7 +43,7 @@ export async function createDemoData(
     const { id, scriptName, ageMs, durationMs, scene, hasMicrophone, isFileMissing } = demoTake;
     const script = scriptName && scripts[scriptName];
     const result = scene && replayScene(scene, script, durationMs, hasMicrophone);
-    const filePath = `takes/${id}.mp4`;
+    const filePath = getVideoPath(id, 'mp4');
     const posterTimeMs = result?.highlights[0]?.startMs ?? POSTER_TIME_MS;
     if (!isFileMissing) fileWrites.push(files.writeFile(filePath, video));
 
@@ -62,8 +63,9 @@ export async function createDemoData(
     rows.samples.push(...result.samples.map((sample) => ({ ...sample, takeId: id })));
     rows.coachingEvents.push(...result.coachingEvents.map((event) => ({ ...event, takeId: id })));
     for (const highlight of result.highlights) {
-      const name = `${id}-${highlight.rank}`;
-      const thumbPath = isFileMissing ? null : writeThumbnail(name, highlight.startMs);
+      const thumbPath = isFileMissing
+        ? null
+        : writeThumbnail(id, highlight.startMs, highlight.rank);
       rows.highlights.push({ ...highlight, thumbPath, takeId: id });
     }
   }

@@ -1,7 +1,7 @@
 import type { Language } from '../../src/i18n/languages';
+import { DAY_MS, MINUTE_MS } from '../../src/lib/calendar';
 import { DEFAULT_WPM } from '../../src/prompter/pace';
 import type { Script } from '../../src/storage/models';
-import { DAY_MS, MINUTE_MS } from './demo-rows';
 import { DEMO_TEXTS } from './demo-texts';
 
 const LONG_BODY_MAX_LENGTH = 19_950;

@@ -1,8 +1,8 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/calendar';
 import type { Take } from '../../src/storage/models';
 import type { Scene } from '../capture/simulated/scene';
 import { SCENES } from '../capture/simulated/scenes';
 import type { DemoScripts } from './create-demo-scripts';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './demo-rows';
 
 export const ANALYZING_TAKE_ID = 'demo-analyzing';
 

@@ -1,5 +1,10 @@
 import { createAnalyzer, type SampleResult } from '../../src/analysis/analyzer';
-import type { CoachingEvent, Sample, TakeScores } from '../../src/analysis/types';
+import {
+  COACH_ROLES,
+  type CoachingEvent,
+  type Sample,
+  type TakeScores,
+} from '../../src/analysis/types';
 import { estimateDurationMs } from '../../src/prompter/pace';
 import { parseScript } from '../../src/prompter/parse-script';
 import { createPrompter } from '../../src/prompter/prompter';
@@ -28,7 +33,7 @@ export function replayTrace(trace: Trace): ReplayResult {
   });
   const analyzer = createAnalyzer({
     hasMeter: trace.audioWindows !== null,
-    roles: ['director', 'sound'],
+    roles: COACH_ROLES,
     getPrompterStatus: prompter.getStatus,
   });
   prompter.start(0);

@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Language } from '../../src/i18n/languages';
+import { DEFAULT_WPM } from '../../src/prompter/pace';
 import { NewerDatabaseError } from '../../src/storage/migrations';
 import type { ScriptSummary } from '../../src/storage/models';
 import type { Repository } from '../../src/storage/repository';
@@ -19,7 +20,7 @@ const CORRUPT_SCRIPT: ScriptSummary = {
   id: 'corrupt',
   title: {} as string,
   body: '',
-  wpm: 140,
+  wpm: DEFAULT_WPM,
   isSample: false,
   createdAt: 0,
   updatedAt: 0,

@@ -40,7 +40,9 @@ export type Sample = PrompterStatus & {
   noisy: boolean;
 };
 
-export type CoachRole = 'director' | 'sound';
+export const COACH_ROLES = ['director', 'sound'] as const;
+
+export type CoachRole = (typeof COACH_ROLES)[number];
 
 export type CoachingCode =
   | 'noFace'

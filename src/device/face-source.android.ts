@@ -1,8 +1,8 @@
 // Importing the detector creates native objects, and iOS does not link it.
 import { createFaceDetector, type FaceDetector } from 'react-native-vision-camera-face-detector';
 
+import { findLargestBox } from '../lib/geometry';
 import type { FaceSource } from './face-source-types';
-import { findLargestBox } from './frame-geometry';
 
 /** A share of the frame's width. The default of 0.15 misses faces that still get a score. */
 const MIN_FACE_SIZE = 0.1;

@@ -2,9 +2,9 @@
 import { VisionCamera, type ScannedObject } from 'react-native-vision-camera';
 import { createSynchronizable } from 'react-native-worklets';
 
-import type { Rectangle } from '../lib/geometry';
+import { findLargestBox, type Rectangle } from '../lib/geometry';
 import type { FaceSource, FaceSourceOptions } from './face-source-types';
-import { findLargestBox, mapPreviewToUpright } from './frame-geometry';
+import { mapPreviewToUpright } from './frame-geometry';
 
 /**
  * Uses the system's face detector, because ML Kit uploads usage metrics and iOS has no permission

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
+import { arbitraryBox } from '../../test/builders/arbitrary-box';
 import { FakeFrame } from '../../test/fakes/native/vision-camera-frame';
 import { mapUprightToPreview } from '../lib/geometry';
 import {
-  findLargestBox,
   getPortraitSize,
   mapAnalyzedToRecorded,
   mapPreviewToUpright,
@@ -12,16 +12,7 @@ import {
 
 const FACE_LUMA = 200;
 
-const createFraction = (min, max) => fc.integer({ min, max }).map((value) => value / 1000);
-
-/** Includes boxes that are partly outside the frame. */
-const boxes = fc.record({
-  x: createFraction(-50, 900),
-  y: createFraction(-50, 900),
-  width: createFraction(60, 900),
-  height: createFraction(60, 900),
-});
-const sizes = fc.record({
+const arbitrarySize = fc.record({
   width: fc.integer({ min: 200, max: 4000 }),
   height: fc.integer({ min: 200, max: 4000 }),
 });
@@ -79,7 +70,7 @@ describe('mapUprightToBuffer', () => {
 describe('mapPreviewToUpright', () => {
   it('inverts mapUprightToPreview', () => {
     fc.assert(
-      fc.property(boxes, sizes, sizes, (box, frame, view) => {
+      fc.property(arbitraryBox, arbitrarySize, arbitrarySize, (box, frame, view) => {
         const previewBox = mapUprightToPreview(box, frame, view);
         expectBoxesToMatch(mapPreviewToUpright(previewBox, frame, view), box);
       }),
@@ -90,7 +81,7 @@ describe('mapPreviewToUpright', () => {
 describe('mapAnalyzedToRecorded', () => {
   it('keeps a box when the aspect ratios are equal', () => {
     fc.assert(
-      fc.property(boxes, sizes, (box, size) => {
+      fc.property(arbitraryBox, arbitrarySize, (box, size) => {
         const doubleSize = { width: size.width * 2, height: size.height * 2 };
         expectBoxesToMatch(mapAnalyzedToRecorded(box, size, doubleSize), box);
       }),
@@ -100,7 +91,7 @@ describe('mapAnalyzedToRecorded', () => {
   it("keeps a box's shape in pixels", () => {
     const getShape = (box, size) => (box.width * size.width) / (box.height * size.height);
     fc.assert(
-      fc.property(boxes, sizes, sizes, (box, analyzed, recorded) => {
+      fc.property(arbitraryBox, arbitrarySize, arbitrarySize, (box, analyzed, recorded) => {
         const mapped = mapAnalyzedToRecorded(box, analyzed, recorded);
         fc.pre(mapped !== null);
         expect(getShape(mapped, recorded)).toBeCloseTo(getShape(box, analyzed), 8);
@@ -115,21 +106,6 @@ describe('mapAnalyzedToRecorded', () => {
       { width: 1080, height: 1920 },
     ];
     expect(mapAnalyzedToRecorded(box, analyzed, recorded)).toBeNull();
-  });
-});
-
-describe('findLargestBox', () => {
-  it('returns a box with the largest area', () => {
-    const getArea = (box) => box.width * box.height;
-    fc.assert(
-      fc.property(fc.array(boxes, { minLength: 1 }), (candidates) => {
-        expect(getArea(findLargestBox(candidates))).toBe(Math.max(...candidates.map(getArea)));
-      }),
-    );
-  });
-
-  it('returns null for no boxes', () => {
-    expect(findLargestBox([])).toBeNull();
   });
 });
 

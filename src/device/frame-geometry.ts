@@ -9,15 +9,6 @@ export function getPortraitSize({ width, height }: Size): Size {
   return { width: Math.min(width, height), height: Math.max(width, height) };
 }
 
-export function findLargestBox(boxes: Rectangle[]): Rectangle | null {
-  'worklet';
-  let largest: Rectangle | null = null;
-  for (const box of boxes) {
-    if (largest === null || box.width * box.height > largest.width * largest.height) largest = box;
-  }
-  return largest;
-}
-
 /**
  * Maps an upright box to the unrotated pixel buffer, still normalized. The buffer becomes upright
  * after a clockwise rotation of 90 degrees for `left`, 180 for `down` and 270 for `right`.

@@ -1,4 +1,6 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export function getStartOfDay(time: number): number {
   return new Date(time).setHours(0, 0, 0, 0);

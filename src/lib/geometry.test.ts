@@ -1,4 +1,7 @@
-import { getCoverRectangle, mapUprightToPreview } from './geometry';
+import * as fc from 'fast-check';
+
+import { arbitraryBox } from '../../test/builders/arbitrary-box';
+import { findLargestBox, getCoverRectangle, mapUprightToPreview } from './geometry';
 
 const FRAME = { width: 900, height: 1600 };
 
@@ -28,5 +31,20 @@ test('a box at the left of the frame is at the right of the cropped preview', ()
     y: 200,
     width: 112.5,
     height: 400,
+  });
+});
+
+describe('findLargestBox', () => {
+  it('returns a box with the largest area', () => {
+    const getArea = (box) => box.width * box.height;
+    fc.assert(
+      fc.property(fc.array(arbitraryBox, { minLength: 1 }), (candidates) => {
+        expect(getArea(findLargestBox(candidates))).toBe(Math.max(...candidates.map(getArea)));
+      }),
+    );
+  });
+
+  it('returns null for no boxes', () => {
+    expect(findLargestBox([])).toBeNull();
   });
 });

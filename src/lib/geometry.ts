@@ -19,3 +19,12 @@ export function mapUprightToPreview(box: Rectangle, frame: Size, view: Size): Re
     height: box.height * cover.height,
   };
 }
+
+export function findLargestBox(boxes: Rectangle[]): Rectangle | null {
+  'worklet';
+  let largest: Rectangle | null = null;
+  for (const box of boxes) {
+    if (largest === null || box.width * box.height > largest.width * largest.height) largest = box;
+  }
+  return largest;
+}

@@ -2,6 +2,7 @@ import { createAnalyzer, type SampleResult } from '../analysis/analyzer';
 import { isValidLevel } from '../analysis/audio-sampler';
 import {
   AUDIO_WINDOW_MS,
+  COACH_ROLES,
   type AudioLevel,
   type CoachRole,
   type FaceMeasurement,
@@ -32,7 +33,7 @@ type LiveAnalysisOptions = {
 
 function listEnabledRoles(): CoachRole[] {
   const settings = useSettingsStore.getState();
-  return (['director', 'sound'] as const).filter((role) => settings[`${role}On`]);
+  return COACH_ROLES.filter((role) => settings[`${role}On`]);
 }
 
 /** Runs the meter, the analyzer and the prompter from one timer, and publishes to `store`. */

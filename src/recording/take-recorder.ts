@@ -11,7 +11,7 @@ import type { LiveAnalysis } from './live-analysis';
 import { createTakeWriter } from './take-writer';
 
 /** How often samples are written and free space is read. */
-const CHECKPOINT_INTERVAL_MS = 1000;
+export const CHECKPOINT_INTERVAL_MS = 1000;
 
 /** The Camera screen cannot be left while a take is stored, so the wait is bounded. */
 export const STORE_TIMEOUT_MS = 10_000;

@@ -9,6 +9,7 @@ import {
   buildTake,
 } from '../../test/fixtures/models';
 import { openMemoryDatabase } from '../../test/open-memory-database';
+import { COACH_ROLES } from '../analysis/types';
 import { DEFAULT_SETTINGS } from '../settings/settings-store';
 import type { Repository } from './repository';
 import { openSqliteRepository } from './sqlite-repository';
@@ -46,7 +47,7 @@ const samples = fc.array(
   { maxLength: 3 },
 );
 const events = fc.array(
-  fc.tuple(time, fc.constantFrom('director', 'sound')).map(([tMs, role]) => buildEvent(tMs, role)),
+  fc.tuple(time, fc.constantFrom(...COACH_ROLES)).map(([tMs, role]) => buildEvent(tMs, role)),
   { maxLength: 2 },
 );
 const settings = fc

@@ -5,6 +5,7 @@ import {
   type SampleResult,
 } from '../../src/analysis/analyzer';
 import {
+  COACH_ROLES,
   SAMPLE_INTERVAL_MS,
   type AudioLevel,
   type FaceMeasurement,
@@ -54,7 +55,7 @@ export function feedSteps(analyzer: Analyzer, steps: readonly Step[]): SampleRes
 export function buildAnalyzer(options: Partial<AnalyzerOptions> = {}): Analyzer {
   return createAnalyzer({
     hasMeter: true,
-    roles: ['director', 'sound'],
+    roles: COACH_ROLES,
     getPrompterStatus: () => ({ prompterRunning: true, lineIndex: 0 }),
     ...options,
   });

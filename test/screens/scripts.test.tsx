@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { DAY_MS } from '../../src/lib/calendar';
 import { FakePhone } from '../fakes/fake-phone';
 import { performAction, renderApp, START_TIME } from '../render-app';
 import { readCurrentLine } from '../steps/camera';
@@ -14,7 +15,6 @@ import {
 import { openNewScript } from '../steps/scripts';
 import {
   createLine,
-  DAY_MS,
   listStoredScripts,
   listStoredTakes,
   storeFailedTake,

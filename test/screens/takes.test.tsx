@@ -1,5 +1,6 @@
 import { screen, within } from 'expo-router/testing-library';
 
+import { DAY_MS } from '../../src/lib/calendar';
 import { FakePhone } from '../fakes/fake-phone';
 import { renderApp, restartApp, START_TIME } from '../render-app';
 import { readCurrentLine } from '../steps/camera';
@@ -12,7 +13,7 @@ import {
   scrollToEnd,
   selectOption,
 } from '../steps/interactions';
-import { createLine, DAY_MS, storeFailedTake, storeScript, storeTake } from '../steps/stored-data';
+import { createLine, storeFailedTake, storeScript, storeTake } from '../steps/stored-data';
 
 let phone: FakePhone;
 

@@ -6,7 +6,6 @@ import { computeTakeResult } from '../../src/takes/take-result';
 import { GOOD_FACE } from '../fakes/fake-camera';
 import type { FakePhone } from '../fakes/fake-phone';
 
-export const DAY_MS = 24 * 60 * 60_000;
 export const VIDEO_BYTES = 5_000_000;
 
 /** Returns a line of 14 words, which lasts 6 s at 140 wpm. */

@@ -1,6 +1,6 @@
 import type { Detection, FaceDetection } from '@mediapipe/face_detection';
 
-import type { Rectangle } from '../../../src/lib/geometry';
+import { findLargestBox, type Rectangle } from '../../../src/lib/geometry';
 import { createCanvasContext } from '../../canvas';
 import type { CameraSource } from '../camera-source';
 
@@ -17,12 +17,8 @@ function loadDetectorClass(): Promise<typeof FaceDetection> {
   });
 }
 
-function getLargestBox(detections: Detection[]): Rectangle | null {
-  const [box] = detections
-    .map((detection) => detection.boundingBox)
-    .sort((first, second) => second.width * second.height - first.width * first.height);
-  if (!box) return null;
-  const { xCenter, yCenter, width, height } = box;
+function getDetectionBox({ boundingBox }: Detection): Rectangle {
+  const { xCenter, yCenter, width, height } = boundingBox;
   return { x: xCenter - width / 2, y: yCenter - height / 2, width, height };
 }
 
@@ -32,7 +28,7 @@ async function createFaceDetector(): Promise<DetectFace> {
   let box: Rectangle | null = null;
   detector.setOptions({ model: 'short', minDetectionConfidence: 0.5 });
   detector.onResults(({ detections }) => {
-    box = getLargestBox(detections);
+    box = findLargestBox(detections.map(getDetectionBox));
   });
   // The first detection compiles shaders and blocks the page, so it runs before a session starts.
   await detector.send({ image: createCanvasContext({ width: 16, height: 16 }).canvas });
