@@ -1,10 +1,10 @@
 import type { AudioLevel } from '../../src/analysis/types';
 
 /** The level that the phones' meters report for digital silence. */
-const SILENCE_DBFS = -160;
+const DIGITAL_SILENCE_DBFS = -160;
 
 function convertToDbfs(amplitude: number): number {
-  return Math.max(SILENCE_DBFS, 20 * Math.log10(amplitude));
+  return Math.max(DIGITAL_SILENCE_DBFS, 20 * Math.log10(amplitude));
 }
 
 export function measureAudioLevel(samples: Float32Array): AudioLevel {

@@ -6,7 +6,7 @@ import type { DemoScripts } from './create-demo-scripts';
 
 export const ANALYZING_TAKE_ID = 'demo-analyzing';
 
-export type DemoTake = {
+type DemoTake = {
   id: string;
   scriptName: keyof DemoScripts | null;
   ageMs: number;

@@ -2,7 +2,7 @@ import type { Language } from '../../src/i18n/languages';
 
 type ScriptText = { title: string; lines: string[] };
 
-export type DemoTexts = Record<'intro' | 'recipe' | 'update', ScriptText> & { longTitle: string };
+type DemoTexts = Record<'intro' | 'recipe' | 'update', ScriptText> & { longTitle: string };
 
 export const DEMO_TEXTS: Record<Language, DemoTexts> = {
   en: {

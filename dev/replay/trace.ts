@@ -4,10 +4,10 @@ import { DEFAULT_WPM, MAX_WPM, MIN_WPM } from '../../src/prompter/pace';
 
 const timeMs = z.number().nonnegative();
 const ratio = z.number().min(0).max(1);
-const NORMALIZED = 'Expected a fraction of the frame, not pixels';
+const NOT_NORMALIZED_MESSAGE = 'Expected a fraction of the frame, not pixels';
 // A face at the edge of the frame has a box that reaches outside it.
-const position = z.number().min(-1, NORMALIZED).max(1, NORMALIZED);
-const length = z.number().positive().max(2, NORMALIZED);
+const position = z.number().min(-1, NOT_NORMALIZED_MESSAGE).max(1, NOT_NORMALIZED_MESSAGE);
+const length = z.number().positive().max(2, NOT_NORMALIZED_MESSAGE);
 
 const frameSchema = z
   .object({
@@ -34,7 +34,7 @@ const traceSchema = z.object({
 
 export type Trace = z.infer<typeof traceSchema>;
 
-/** A fault in a recorded value usually repeats in every frame or window. */
+/** An error in a recorded value usually repeats in every frame or window. */
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
 /** Throws an error that names the path of each invalid field. */

@@ -9,12 +9,12 @@ const { light, dark } = PALETTES;
 const MASKED_SCALE = 0.62;
 
 const BACKGROUND = `
-  <radialGradient id="ember" cx="0.28" cy="0.06" r="1.15">
+  <radialGradient id="background" cx="0.28" cy="0.06" r="1.15">
     <stop offset="0" stop-color="#ffa257"/>
     <stop offset="0.45" stop-color="#e5631c"/>
     <stop offset="1" stop-color="#9c2f08"/>
   </radialGradient>
-  <rect x="-512" y="-512" width="${SIZE}" height="${SIZE}" fill="url(#ember)"/>`;
+  <rect x="-512" y="-512" width="${SIZE}" height="${SIZE}" fill="url(#background)"/>`;
 
 function drawBrackets(color) {
   const corners = [0, 90, 180, 270].map(
@@ -29,8 +29,8 @@ function drawFlatMark(bracketColor, dotColor) {
   return `${drawBrackets(bracketColor)}<circle r="140" fill="${dotColor}"/>`;
 }
 
-/** The dot has a light rim, because the record red alone does not stand out from the ember. */
-const LIT_MARK = `
+/** The dot has a light rim, because the record red alone does not stand out from the background. */
+const SHADED_MARK = `
   <filter id="shadow" x="-30%" y="-30%" width="160%" height="160%">
     <feDropShadow dy="14" stdDeviation="18" flood-color="#5a1800" flood-opacity="0.35"/>
   </filter>
@@ -49,9 +49,9 @@ function fitInsideMask(mark) {
 }
 
 const IMAGES = {
-  icon: BACKGROUND + LIT_MARK,
+  icon: BACKGROUND + SHADED_MARK,
   'adaptive-icon-background': BACKGROUND,
-  'adaptive-icon-foreground': fitInsideMask(LIT_MARK),
+  'adaptive-icon-foreground': fitInsideMask(SHADED_MARK),
   'adaptive-icon-monochrome': fitInsideMask(drawFlatMark('white', 'white')),
   'splash-light': drawFlatMark(light.accent, light.record),
   'splash-dark': drawFlatMark(dark.accent, dark.record),

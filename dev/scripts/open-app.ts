@@ -3,7 +3,7 @@ import type { Browser, Locator, Page } from 'playwright-core';
 import type { Language } from '../../src/i18n/languages';
 import { translate, type TranslationKey, type TranslationValues } from '../../src/i18n/translate';
 
-export const PHONES = {
+const PHONES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   regular: { viewport: { width: 393, height: 852 }, insets: { top: 59, bottom: 34 } },
   large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },

@@ -1,4 +1,4 @@
-import type { Media } from '../../src/services/files';
+import type { Media } from '../../src/services/media';
 import { simulateSlowOperation } from '../delays';
 import type { PreviewParameters } from '../parameters';
 import type { FileStore } from './create-file-store';

@@ -106,8 +106,12 @@ export function createAnalyzer({ hasMeter, roles, getPrompterStatus }: AnalyzerO
     sampleStartMs += SAMPLE_INTERVAL_MS;
     prompterStatus = getPrompterStatus(sampleStartMs);
 
-    const held = trackConditions({ face, audio, prompterRunning: sample.prompterRunning });
-    const outputs = coaches.map((coach) => coach(held, sampleStartMs));
+    const heldConditions = trackConditions({
+      face,
+      audio,
+      prompterRunning: sample.prompterRunning,
+    });
+    const outputs = coaches.map((runCoach) => runCoach(heldConditions, sampleStartMs));
     return {
       sample,
       events: outputs.flatMap(({ event }) => event ?? []),

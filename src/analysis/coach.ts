@@ -49,7 +49,7 @@ export function createCoach(
     const canRepeat = (condition: Condition): boolean =>
       timeMs - (lastEventTimes.get(getCode(condition)) ?? -Infinity) >= REPEAT_GAP_MS;
 
-    // Clipping waits out the role's gap, even when the condition clears meanwhile.
+    // Clipping stays pending until ROLE_GAP_MS has passed, even when its condition clears.
     isClippingPending ||= heldConditions.has('clipping') && canRepeat('clipping');
     const isDue = (condition: Condition): boolean =>
       condition === 'clipping'

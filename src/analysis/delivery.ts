@@ -5,7 +5,7 @@ import type { Sample } from './types';
 const SILENCE_SAMPLE_COUNT = 5;
 const SILENCE_PENALTY = 8;
 const MAX_SILENCE_PENALTY = 40;
-const FREE_SPREAD_DB = 6;
+const SPREAD_THRESHOLD_DB = 6;
 const SPREAD_PENALTY_PER_DB = 1.5;
 const MAX_SPREAD_PENALTY = 30;
 const MIN_VOICED_RATIO = 0.4;
@@ -40,7 +40,7 @@ export function analyzeDelivery(samples: readonly Sample[]): Delivery {
   const spreadDb = computeStandardDeviation(voicedLevels);
   const voicedRatio = voicedCount / Math.max(1, scoredCount);
   const silencePenalty = Math.min(MAX_SILENCE_PENALTY, silenceCount * SILENCE_PENALTY);
-  const excessSpreadDb = Math.max(0, spreadDb - FREE_SPREAD_DB);
+  const excessSpreadDb = Math.max(0, spreadDb - SPREAD_THRESHOLD_DB);
   const spreadPenalty = Math.min(MAX_SPREAD_PENALTY, excessSpreadDb * SPREAD_PENALTY_PER_DB);
   const voicedPenalty = voicedRatio < MIN_VOICED_RATIO ? LOW_VOICED_PENALTY : 0;
 

@@ -20,7 +20,7 @@ const FRAMES_PER_SECOND = 30;
 /** Android's default is about twice this. On iOS a custom rate can abort the app. */
 const VIDEO_BIT_RATE = Platform.OS === 'android' ? 8_000_000 : undefined;
 
-export type ConfiguredCamera = {
+type ConfiguredCamera = {
   session: CameraSession;
   videoOutput: CameraVideoOutput;
   Preview: ComponentType;

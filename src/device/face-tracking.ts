@@ -14,7 +14,7 @@ type FaceTrackingOptions = FaceSourceOptions & {
   onFrame: CaptureOptions['onFrame'];
 };
 
-export type FaceTracking = {
+type FaceTracking = {
   /** Add these to the camera session. */
   outputs: CameraOutputConfiguration[];
   stop: () => void;

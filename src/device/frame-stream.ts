@@ -4,7 +4,7 @@ import { provider } from 'react-native-vision-camera-worklets';
 
 import type { Size } from '../lib/geometry';
 
-export type FrameStream = {
+type FrameStream = {
   output: CameraFrameOutput;
   /** `onFrame` is a worklet that runs on the output's own thread. */
   setCallback: (onFrame: ((frame: Frame) => void) | undefined) => void;

@@ -3,7 +3,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
-import type { Media } from '../services/files';
+import type { Media } from '../services/media';
 import { getDocumentFile } from './files';
 
 const THUMBNAIL_QUALITY = 0.6;

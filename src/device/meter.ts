@@ -20,9 +20,9 @@ const MIN_ANDROID_API_LEVEL = 29;
 
 /**
  * expo-video sets the iOS audio category to playback on a background queue, which takes up to
- * 70 ms and has no completion event. A change that lands after the meter's ends all audio input.
+ * 70 ms and has no completion event. A change that completes after the meter's ends all audio input.
  */
-export const PLAYER_RELEASE_DELAY_MS = 250;
+const PLAYER_RELEASE_DELAY_MS = 250;
 
 const IOS_OPTIONS: RecordingOptionsIos = {
   outputFormat: IOSOutputFormat.MPEG4AAC,
@@ -46,7 +46,7 @@ const RECORDER_OPTIONS = {
   ...(Platform.OS === 'ios' ? IOS_OPTIONS : ANDROID_OPTIONS),
 };
 
-export type Meter = {
+type Meter = {
   /** On Android each call resets the peak. */
   readLevel: () => AudioLevel | null;
   /** Never rejects. */

@@ -11,7 +11,7 @@ import {
 import type { Size } from '../lib/geometry';
 import type { FaceSourceOptions } from './face-source-types';
 
-export type CameraPreview = Pick<FaceSourceOptions, 'getPreview'> & {
+type CameraPreview = Pick<FaceSourceOptions, 'getPreview'> & {
   output: CameraPreviewOutput;
   Preview: ComponentType;
 };

@@ -32,7 +32,7 @@ export async function startRecording(
   let resolveFinished: (result: RecordingResult) => void;
   const finished = new Promise<RecordingResult>((resolve) => (resolveFinished = resolve));
 
-  function finish(reason: RecordingResult['reason']): void {
+  function finishRecording(reason: RecordingResult['reason']): void {
     state = 'finished';
     clearTimeout(timeout);
     resolveFinished({ reason });
@@ -47,7 +47,7 @@ export async function startRecording(
     // On iOS all recorders share one output, so a late call would stop the next recording.
     if (state !== 'recording') return;
     state = 'stopping';
-    timeout = setTimeout(() => finish('error'), FINISH_TIMEOUT_MS);
+    timeout = setTimeout(() => finishRecording('error'), FINISH_TIMEOUT_MS);
     stopRecorder();
   }
 
@@ -64,13 +64,13 @@ export async function startRecording(
 
     function handleStartError(error: unknown): void {
       reject(error);
-      finish('error');
+      finishRecording('error');
     }
 
     function handleEnd(reason: RecordingResult['reason']): void {
       // Android never settles the start promise when it loses the camera before the first frame.
       if (state === 'starting') reject(new Error('The recording ended before it started.'));
-      finish(reason);
+      finishRecording(reason);
     }
 
     timeout = setTimeout(() => {

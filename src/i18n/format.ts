@@ -11,7 +11,11 @@ const DATE_FORMATS = {
 // On Android each Intl constructor crosses into Java, which is too slow to do for every list row.
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatWith(language: Language, format: keyof typeof DATE_FORMATS, time: number): string {
+function formatDateTime(
+  language: Language,
+  format: keyof typeof DATE_FORMATS,
+  time: number,
+): string {
   const key = `${language} ${format} ${new Date().getTimezoneOffset()}`;
   const formatter =
     dateFormatters.get(key) ?? new Intl.DateTimeFormat(language, DATE_FORMATS[format]);
@@ -20,13 +24,13 @@ function formatWith(language: Language, format: keyof typeof DATE_FORMATS, time:
 }
 
 export function formatTimeOfDay(language: Language, time: number): string {
-  return formatWith(language, 'time', time);
+  return formatDateTime(language, 'time', time);
 }
 
 /** Names the year only when it is not that of `now`. */
 export function formatDate(language: Language, time: number, now: number): string {
   const isSameYear = new Date(time).getFullYear() === new Date(now).getFullYear();
-  return formatWith(language, isSameYear ? 'day' : 'dayWithYear', time);
+  return formatDateTime(language, isSameYear ? 'day' : 'dayWithYear', time);
 }
 
 export function formatDay(language: Language, time: number, now: number): string {

@@ -3,7 +3,8 @@ import type { AppServices } from '../services/app-services';
 import type { Services } from '../services/services';
 import { loadSettings } from '../settings/settings-store';
 import { publishRevisions } from '../storage/revision-store';
-import { createMissingThumbnails, recoverTakes } from '../takes/recover-takes';
+import { createMissingThumbnails } from '../takes/create-thumbnails';
+import { recoverTakes } from '../takes/recover-takes';
 
 /** Opens the database, loads the settings and recovers takes. Rejects when it cannot be read. */
 export async function launchApp(services: Services): Promise<AppServices> {

@@ -1,7 +1,7 @@
 export type Size = { width: number; height: number };
 export type Rectangle = Size & { x: number; y: number };
 
-/** Returns where a frame lands in a view that it covers, centered and cropped. */
+/** Returns the bounds of a frame in a view that it covers, centered and cropped. */
 export function getCoverRectangle(frame: Size, view: Size): Rectangle {
   const scale = Math.max(view.width / frame.width, view.height / frame.height);
   const width = frame.width * scale;

@@ -2,12 +2,12 @@ import { LINE_BREAK } from './lines';
 import { STAGE_DIRECTION } from './stage-directions';
 import { HAN, KANA } from './word-count';
 
-const MARKS = '.!?…．。｡！？؟।';
+const TERMINAL_MARKS = '.!?…．。｡！？؟।';
 /** Closing quotes and brackets, and Markdown's emphasis marks. */
-const CLOSERS = `"'”’»)）」』*_`;
+const CLOSING_MARKS = `"'”’»)）」』*_`;
 const EMOJI_PARTS = '\\p{Extended_Pictographic}\\p{Emoji_Modifier}\\p{M}\\u200D';
 /** Nothing after the marks is required, so a long run of them causes no backtracking. */
-const ENDING = new RegExp(`[${MARKS}]+[${CLOSERS}]*[\\s${EMOJI_PARTS}]*`, 'gu');
+const ENDING = new RegExp(`[${TERMINAL_MARKS}]+[${CLOSING_MARKS}]*[\\s${EMOJI_PARTS}]*`, 'gu');
 const ENDING_WITH_BREAK = /[\s。｡！？]/;
 /** Chinese and Japanese typed with these marks have no space after them. */
 const ENDING_BEFORE_CJK = /[!?．]$/;
@@ -18,7 +18,7 @@ const ABBREVIATION = /(?:^|[\s(])(?:mrs?|ms|dr|prof|st|vs|jr|sr|approx|(?:[a-z]\
 const INITIAL = /(?:^|\s)[A-HJ-Z]$/;
 /** Like a quotation or an ellipsis, these abbreviations may or may not end their sentence. */
 const FINAL_ABBREVIATION = /\s(?:etc|inc|ltd|co|corp)$/i;
-const SOFT_ENDING = new RegExp(`[${CLOSERS}…]|\\.\\.`);
+const SOFT_ENDING = new RegExp(`[${CLOSING_MARKS}…]|\\.\\.`);
 const CONTINUATION = /^(?:\p{Ll}|[とっ、，]|라고|하고)/u;
 const LETTER = /\p{L}/u;
 const CONTEXT_LENGTH = 12;

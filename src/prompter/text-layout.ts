@@ -14,13 +14,13 @@ const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.605;
 
-const OPENERS = '「『（【“';
-const CLINGING_MARKS =
+const OPENING_MARKS = '「『（【“';
+const TRAILING_MARKS =
   '\\p{M}ーぁぃぅぇぉっゃゅょァィゥェォッャュョ、。，．！？：；」』）】”’…,.!?:;)\\]';
 
-/** One Han or kana character with the marks that cling to it, or one space-delimited word. */
+/** One Han or kana character with its opening and trailing marks, or one space-delimited word. */
 const WORD = new RegExp(
-  `[${OPENERS}]*[${HAN}${KANA}][${CLINGING_MARKS}]*\\s*|[^\\s${HAN}${KANA}]+\\s*|\\s+`,
+  `[${OPENING_MARKS}]*[${HAN}${KANA}][${TRAILING_MARKS}]*\\s*|[^\\s${HAN}${KANA}]+\\s*|\\s+`,
   'gu',
 );
 

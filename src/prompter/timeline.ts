@@ -40,19 +40,19 @@ export function createTimeline(lines: readonly ScriptLine[]): Timeline {
 
   return {
     advance(elapsedMs, wpm) {
-      let unspentMs = elapsedMs;
-      while (unspentMs > 0 && !hasEnded()) {
+      let pendingMs = elapsedMs;
+      while (pendingMs > 0 && !hasEnded()) {
         const lineMs = getLineDurationMs(getWordCount(lineIndex), wpm);
         const restOfLineMs = (1 - lineProgress) * lineMs;
-        if (unspentMs < restOfLineMs - TOLERANCE_MS) {
-          lineProgress += unspentMs / lineMs;
+        if (pendingMs < restOfLineMs - TOLERANCE_MS) {
+          lineProgress += pendingMs / lineMs;
         } else if (lineIndex === lastIndex) {
           lineProgress = 1;
         } else {
           lineIndex++;
           lineProgress = 0;
         }
-        unspentMs -= restOfLineMs;
+        pendingMs -= restOfLineMs;
       }
     },
 

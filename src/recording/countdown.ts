@@ -1,6 +1,6 @@
 import type { RecordingStore } from './recording-store';
 
-export type Countdown = {
+type Countdown = {
   /** Enters the `countdown` phase, and `preparing` after `seconds`. 0 enters `preparing` at once. */
   start: (seconds: number) => void;
   /** Returns to the `setup` phase. Does nothing when no countdown is running. */
@@ -10,20 +10,20 @@ export type Countdown = {
 export function createCountdown(store: RecordingStore, onEnd: () => void): Countdown {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function start(seconds: number): void {
+  function startCountdown(seconds: number): void {
     if (seconds > 0) {
       store.setState({ phase: 'countdown', countdownSeconds: seconds });
-      timer = setTimeout(() => start(seconds - 1), 1000);
+      timer = setTimeout(() => startCountdown(seconds - 1), 1000);
     } else {
       store.setState({ phase: 'preparing' });
       onEnd();
     }
   }
 
-  function cancel(): void {
+  function cancelCountdown(): void {
     clearTimeout(timer);
     if (store.getState().phase === 'countdown') store.setState({ phase: 'setup' });
   }
 
-  return { start, cancel };
+  return { start: startCountdown, cancel: cancelCountdown };
 }

@@ -101,14 +101,14 @@ export function createRecordingController(options: ControllerOptions): Recording
 
   async function finishTake(
     { session }: Camera,
-    take: TakeRecorder,
+    takeRecorder: TakeRecorder,
     stopReason: StopReason,
   ): Promise<void> {
     store.setState({ phase: 'stopping' });
-    await take.stop();
+    await takeRecorder.stop();
     services.playHaptic('recordingStopped');
     await session.close();
-    const outcome = await take.store(stopReason);
+    const outcome = await takeRecorder.storeTake(stopReason);
 
     if (outcome === 'empty') {
       showToast('camera.nothingRecorded', 'error');
@@ -116,7 +116,10 @@ export function createRecordingController(options: ControllerOptions): Recording
       return openCamera();
     }
     if (outcome === 'deferred') showToast('errors.takeDeferred', 'error');
-    store.setState({ phase: 'finished', takeId: outcome === 'stored' ? take.takeId : null });
+    store.setState({
+      phase: 'finished',
+      takeId: outcome === 'stored' ? takeRecorder.takeId : null,
+    });
   }
 
   /** Keeps the running take, or moves to `idlePhase` when there is none. */
@@ -124,12 +127,12 @@ export function createRecordingController(options: ControllerOptions): Recording
     stopReason: StopReason,
     idlePhase: RecordingPhase = 'unavailable',
   ): Promise<void> {
-    const [closingCamera, take] = [camera, recorder];
+    const [closingCamera, takeRecorder] = [camera, recorder];
     if (closingCamera === null) return;
     camera = null;
     recorder = null;
-    if (take === null) await closeIdleCamera(closingCamera, idlePhase);
-    else await finishTake(closingCamera, take, stopReason);
+    if (takeRecorder === null) await closeIdleCamera(closingCamera, idlePhase);
+    else await finishTake(closingCamera, takeRecorder, stopReason);
   }
 
   async function startTake(): Promise<void> {

@@ -17,16 +17,16 @@ export const CHECKPOINT_INTERVAL_MS = 1000;
 export const STORE_TIMEOUT_MS = 10_000;
 
 /** `deferred` means that the database failed or timed out, and the next launch recovers the file. */
-export type TakeOutcome = 'stored' | 'empty' | 'deferred';
+type TakeOutcome = 'stored' | 'empty' | 'deferred';
 
 export type TakeRecorder = {
   takeId: string;
-  /** Starts the recorder. Resolves to false when it fails; `stop` and `store` still apply. */
+  /** Starts the recorder. Resolves to false when it fails; `stop` and `storeTake` still apply. */
   start: () => Promise<boolean>;
   /** Ends the recording and the analysis, and waits only until the file is final. */
   stop: () => Promise<void>;
   /** Stores the stopped take and starts to score it in the background. Never rejects. */
-  store: (stopReason: StopReason) => Promise<TakeOutcome>;
+  storeTake: (stopReason: StopReason) => Promise<TakeOutcome>;
 };
 
 type TakeRecorderOptions = {
@@ -78,7 +78,7 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
     await createThumbnails(services, id);
   }
 
-  async function storeTake(stopReason: StopReason): Promise<TakeOutcome> {
+  async function writeTakeEnding(stopReason: StopReason): Promise<TakeOutcome> {
     const sizeBytes = getVideoBytes(services, take);
     if (sizeBytes === 0) {
       writer.discard();
@@ -124,13 +124,13 @@ export function createTakeRecorder(options: TakeRecorderOptions): TakeRecorder {
       await recording?.finished;
     },
 
-    store(stopReason) {
+    storeTake(stopReason) {
       // After the timeout the write continues, and the take is still scored if it completes.
       let timer: ReturnType<typeof setTimeout>;
       const timeout = new Promise<TakeOutcome>((resolve) => {
         timer = setTimeout(() => resolve('deferred'), STORE_TIMEOUT_MS);
       });
-      const outcome = storeTake(stopReason).catch((): TakeOutcome => 'deferred');
+      const outcome = writeTakeEnding(stopReason).catch((): TakeOutcome => 'deferred');
       return Promise.race([outcome, timeout]).finally(() => clearTimeout(timer));
     },
   };

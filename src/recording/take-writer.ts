@@ -10,7 +10,7 @@ const MAX_LOST_SAMPLE_COUNT = 2000 / SAMPLE_INTERVAL_MS;
 
 type TakeEnding = Pick<Take, 'stopReason' | 'durationMs' | 'sizeBytes'>;
 
-export type TakeWriter = {
+type TakeWriter = {
   add: (results: SampleResult[]) => void;
   /** Writes in the background. After a failure, the unwritten rows wait for the next flush. */
   flush: () => void;

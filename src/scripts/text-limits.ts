@@ -2,7 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { LINE_BREAK, splitLines } from '../prompter/lines';
 import { STAGE_DIRECTION } from '../prompter/stage-directions';
-import { diffEdit } from './text-limits-diff';
+import { diffEdit } from './diff-edit';
 
 /** Both limits are in UTF-16 code units. */
 export const MAX_TITLE_LENGTH = 80;

@@ -15,12 +15,3 @@ export type Files = {
   /** Deletes the temporary files of the meter and the thumbnail generator. */
   clearScratchFiles: () => Promise<void>;
 };
-
-export type Media = {
-  /** Writes the frame at the integer `timeMs` to `outputPath` as a JPEG, replacing any file. */
-  createThumbnail: (videoPath: string, timeMs: number, outputPath: string) => Promise<void>;
-  /** Asks for add-only access when needed. Rejects when the copy fails. */
-  saveToGallery: (videoPath: string) => Promise<'saved' | 'denied'>;
-  /** Resolves when the share sheet closes, also on cancel. */
-  shareVideo: (videoPath: string) => Promise<void>;
-};

@@ -4,7 +4,8 @@ import type { AppStateStatus } from 'react-native';
 import type { DeviceLocale } from '../i18n/languages';
 import type { Repository } from '../storage/repository';
 import type { Capture } from './capture';
-import type { Files, Media } from './files';
+import type { Files } from './files';
+import type { Media } from './media';
 import type { Permissions } from './permissions';
 
 /** Everything that the app needs from its platform. Each entry point supplies one. */

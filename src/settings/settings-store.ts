@@ -45,7 +45,7 @@ export async function loadSettings(services: AppServices): Promise<void> {
   });
 }
 
-/** Applies `changes` at once, and takes them back with a toast when they cannot be stored. */
+/** Applies `changes` at once, and reverts them with a toast when they cannot be stored. */
 export async function updateSettings(
   repository: Repository,
   changes: Partial<Settings>,

@@ -14,7 +14,7 @@ export type Script = {
 
 export type ScriptSummary = Script & { bestScore: number | null };
 
-export type TakeState = 'recording' | 'analyzing' | 'ready' | 'failed';
+type TakeState = 'recording' | 'analyzing' | 'ready' | 'failed';
 
 export type StopReason = 'user' | 'durationLimit' | 'storage' | 'interruption' | 'recovered';
 

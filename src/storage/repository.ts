@@ -10,7 +10,7 @@ import type {
   TakeSummary,
 } from './models';
 
-export type TakeChanges = Partial<Omit<Take, 'id' | 'scriptId' | 'filePath' | 'createdAt'>>;
+type TakeChanges = Partial<Omit<Take, 'id' | 'scriptId' | 'filePath' | 'createdAt'>>;
 
 /** Calls run in the order they are made. Each is atomic: a rejected write changes nothing. */
 export type Repository = {

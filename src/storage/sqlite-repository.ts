@@ -48,7 +48,7 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
   // an unqueued statement would join another call's transaction.
   const mutex = new Mutex();
 
-  function read<Model>(
+  function runQuery<Model>(
     sql: string,
     parameters: SqlValue[],
     booleanColumns?: readonly string[],
@@ -56,7 +56,7 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
     return mutex.runExclusive(() => selectRows<Model>(database, sql, parameters, booleanColumns));
   }
 
-  function write(task: () => Promise<unknown>): Promise<void> {
+  function runTransaction(task: () => Promise<unknown>): Promise<void> {
     return mutex.runExclusive(() => database.withTransactionAsync(async () => void (await task())));
   }
 
@@ -66,7 +66,7 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
     parameters: SqlValue[] = [],
   ): Promise<Model[]> {
     const sql = `SELECT ${Object.keys(table.columns).join()} FROM ${table.name} ${clause}`;
-    return read<Model>(sql, parameters, listBooleanColumns(table));
+    return runQuery<Model>(sql, parameters, listBooleanColumns(table));
   }
 
   async function insertTakeRows<Model extends Row>(
@@ -80,23 +80,25 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
   }
 
   function readTakes(clause: string, parameters: SqlValue[]): Promise<TakeSummary[]> {
-    return read<TakeSummary>(`${SELECT_TAKE_SUMMARIES} ${clause}`, parameters, TAKE_BOOLEANS);
+    return runQuery<TakeSummary>(`${SELECT_TAKE_SUMMARIES} ${clause}`, parameters, TAKE_BOOLEANS);
   }
 
   return {
-    listScripts: (limit) => read<ScriptSummary>(SELECT_SCRIPT_SUMMARIES, [limit], SCRIPT_BOOLEANS),
+    listScripts: (limit) =>
+      runQuery<ScriptSummary>(SELECT_SCRIPT_SUMMARIES, [limit], SCRIPT_BOOLEANS),
 
     async countScripts() {
-      const [row] = await read<{ count: number }>('SELECT COUNT(*) AS count FROM scripts', []);
+      const [row] = await runQuery<{ count: number }>('SELECT COUNT(*) AS count FROM scripts', []);
       return row?.count ?? 0;
     },
 
     getScript: async (id) => (await readTable(SCRIPTS, 'WHERE id = ?', [id]))[0] ?? null,
 
     upsertScript: (script) =>
-      write(() => upsertRow(database, SCRIPTS.name, pickColumns(SCRIPTS, script))),
+      runTransaction(() => upsertRow(database, SCRIPTS.name, pickColumns(SCRIPTS, script))),
 
-    deleteScript: (id) => write(() => database.runAsync('DELETE FROM scripts WHERE id = ?', [id])),
+    deleteScript: (id) =>
+      runTransaction(() => database.runAsync('DELETE FROM scripts WHERE id = ?', [id])),
 
     listTakes(filter, limit) {
       if (filter.kind === 'all') return readTakes(NEWEST_FIRST, [limit]);
@@ -105,22 +107,23 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
     },
 
     listTakeFiles: () =>
-      read('SELECT id, filePath, state, thumbPath FROM takes ORDER BY createdAt, id', []),
+      runQuery('SELECT id, filePath, state, thumbPath FROM takes ORDER BY createdAt, id', []),
 
     getTake: async (id) => (await readTakes('WHERE id = ?', [id]))[0] ?? null,
 
     async getStorageUsage() {
-      const [usage] = await read<{ takeCount: number; sizeBytes: number }>(
+      const [usage] = await runQuery<{ takeCount: number; sizeBytes: number }>(
         'SELECT COUNT(*) AS takeCount, TOTAL(sizeBytes) AS sizeBytes FROM takes',
         [],
       );
       return usage ?? { takeCount: 0, sizeBytes: 0 };
     },
 
-    createTake: (take) => write(() => insertRow(database, TAKES.name, pickColumns(TAKES, take))),
+    createTake: (take) =>
+      runTransaction(() => insertRow(database, TAKES.name, pickColumns(TAKES, take))),
 
     updateTake: (id, changes, highlights) =>
-      write(async () => {
+      runTransaction(async () => {
         await updateRow(database, TAKES.name, id, pickColumns(TAKES, changes));
         if (highlights === undefined) return;
         const takes = await database.getAllAsync('SELECT id FROM takes WHERE id = ?', [id]);
@@ -130,7 +133,7 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
       }),
 
     appendAnalysis: (takeId, samples, events) =>
-      write(async () => {
+      runTransaction(async () => {
         await insertTakeRows(SAMPLES, takeId, samples);
         await insertTakeRows(COACHING_EVENTS, takeId, events);
       }),
@@ -142,10 +145,11 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
 
     listHighlights: (takeId) => readTable(HIGHLIGHTS, 'WHERE takeId = ? ORDER BY rank', [takeId]),
 
-    discardTake: (id) => write(() => database.runAsync('DELETE FROM takes WHERE id = ?', [id])),
+    discardTake: (id) =>
+      runTransaction(() => database.runAsync('DELETE FROM takes WHERE id = ?', [id])),
 
     deleteTakes: (ids) =>
-      write(async () => {
+      runTransaction(async () => {
         const selection = 'FROM takes WHERE id IN (SELECT value FROM json_each(?))';
         const parameters = [JSON.stringify(ids)];
         await database.runAsync(
@@ -155,15 +159,15 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
         await database.runAsync(`DELETE ${selection}`, parameters);
       }),
 
-    listTombstones: () => read('SELECT id, filePath FROM tombstones ORDER BY id', []),
+    listTombstones: () => runQuery('SELECT id, filePath FROM tombstones ORDER BY id', []),
 
     deleteTombstone: (id) =>
-      write(() => database.runAsync('DELETE FROM tombstones WHERE id = ?', [id])),
+      runTransaction(() => database.runAsync('DELETE FROM tombstones WHERE id = ?', [id])),
 
     readSettings: async () => (await readTable(SETTINGS))[0] ?? null,
 
     writeSettings: (settings) =>
-      write(() =>
+      runTransaction(() =>
         upsertRow(database, SETTINGS.name, { id: 1, ...pickColumns(SETTINGS, settings) }),
       ),
   };

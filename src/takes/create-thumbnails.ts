@@ -50,3 +50,13 @@ async function storeThumbnails(services: AppServices, takeId: string): Promise<v
 export async function createThumbnails(services: AppServices, takeId: string): Promise<void> {
   await Promise.allSettled([storeThumbnails(services, takeId)]);
 }
+
+/** Covers recovered takes, and takes that ended in the background, where no decoder runs. */
+export async function createMissingThumbnails(services: AppServices): Promise<void> {
+  for (const { id, filePath, state, thumbPath } of await services.repository.listTakeFiles()) {
+    const isFinished = state === 'ready' || state === 'failed';
+    if (isFinished && thumbPath === null && services.files.getInfo(filePath) !== null) {
+      await createThumbnails(services, id);
+    }
+  }
+}

@@ -1,7 +1,6 @@
 import { SAMPLE_INTERVAL_MS } from '../analysis/types';
 import type { AppServices } from '../services/app-services';
 import { createPendingTake } from '../storage/models';
-import { createThumbnails } from './create-thumbnails';
 import { purgeTombstones } from './delete-takes';
 import { analyzeTake, getVideoBytes } from './finalize-take';
 import { isVideoPath, VIDEO_DIRECTORY } from './take-paths';
@@ -37,7 +36,7 @@ async function importVideoFile(services: AppServices, filePath: string): Promise
 }
 
 /**
- * Completes what a previous run left half done: deletions, unfinished takes, videos without a row
+ * Completes what a previous run left unfinished: deletions, unscored takes, videos without a row
  * and scratch files. Run it before any recording can start. When one take cannot be recovered,
  * it rejects after recovering the others.
  */
@@ -62,14 +61,4 @@ export async function recoverTakes(services: AppServices): Promise<void> {
   ]);
   const failure = results.find((result) => result.status === 'rejected');
   if (failure !== undefined) throw failure.reason;
-}
-
-/** Covers recovered takes, and takes that ended in the background, where no decoder runs. */
-export async function createMissingThumbnails(services: AppServices): Promise<void> {
-  for (const { id, filePath, state, thumbPath } of await services.repository.listTakeFiles()) {
-    const isFinished = state === 'ready' || state === 'failed';
-    if (isFinished && thumbPath === null && services.files.getInfo(filePath) !== null) {
-      await createThumbnails(services, id);
-    }
-  }
 }

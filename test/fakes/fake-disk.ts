@@ -1,4 +1,5 @@
-import type { FileInfo, Files, Media } from '../../src/services/files';
+import type { FileInfo, Files } from '../../src/services/files';
+import type { Media } from '../../src/services/media';
 
 /** The document directory, the gallery and the share sheet. Tests read and set the fields. */
 export class FakeDisk {

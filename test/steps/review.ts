@@ -8,7 +8,7 @@ import { advanceTime, renderApp } from '../render-app';
 import { getButton } from './interactions';
 
 /** Three 5 s peaks in a 60 s take, best first. */
-export const PEAKS = [
+const PEAKS = [
   { startMs: 32_500, live: 95 },
   { startMs: 10_000, live: 90 },
   { startMs: 50_000, live: 85 },

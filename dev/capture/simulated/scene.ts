@@ -13,7 +13,7 @@ export type SceneState = {
 };
 
 /** Overrides part of the state from `startMs` to `endMs`, with a transition inside each end. */
-export type Episode = { startMs: number; endMs: number; state: Partial<SceneState> };
+type Episode = { startMs: number; endMs: number; state: Partial<SceneState> };
 
 export type Scene = {
   /** Overrides the ideal state throughout, the set-up check included. */

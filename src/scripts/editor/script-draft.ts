@@ -7,10 +7,10 @@ import { resolveTitle } from '../text-limits';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
-export type DraftFields = Pick<Script, 'title' | 'body' | 'wpm'>;
+type DraftFields = Pick<Script, 'title' | 'body' | 'wpm'>;
 
 /** `unstored` is a script that has no row, because nothing was written or it was deleted. */
-export type DraftStatus = 'unstored' | 'pending' | 'saved' | 'failed';
+type DraftStatus = 'unstored' | 'pending' | 'saved' | 'failed';
 
 export type ScriptDraft = {
   id: string;
@@ -19,7 +19,7 @@ export type ScriptDraft = {
   edit: (changes: Partial<DraftFields>) => void;
   /** Stores any unsaved edit now. Resolves to false when the write fails. */
   flush: () => Promise<boolean>;
-  /** Takes over a pace that the Camera screen has stored. */
+  /** Loads a pace that the Camera screen has stored. */
   reloadPace: () => Promise<void>;
   /** The title as it is stored: never empty. */
   getTitle: () => string;

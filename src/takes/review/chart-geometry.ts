@@ -2,7 +2,7 @@ import type { ScorePoint } from '../../analysis/downsample';
 import type { CoachingEvent } from '../../analysis/types';
 import { clamp } from '../../lib/math';
 
-/** The plot's place in the chart, in points. Event marks and time labels lie below it. */
+/** The plot's bounds in the chart, in points. Event marks and time labels lie below it. */
 export const PLOT = { left: 28, right: 6, top: 8, bottom: 128 };
 
 const EVENT_MARK_SPACING = 5;

@@ -5,7 +5,7 @@ import type { Sample } from '../../analysis/types';
 /** About one bucket for every three points of a phone's chart. */
 const CHART_BUCKET_COUNT = 100;
 
-export type TakeInsights = { points: ScorePoint[]; deductions: Deduction[]; fix: Fix | null };
+type TakeInsights = { points: ScorePoint[]; deductions: Deduction[]; fix: Fix | null };
 
 /** Reduces a take's samples to what the review shows, so that the screen need not keep them. */
 export function computeTakeInsights(samples: readonly Sample[], hasAudio: boolean): TakeInsights {
