@@ -18,9 +18,12 @@ function writeTrace(content: string): string {
   return tracePath;
 }
 
-test('prints one JSON object, also for a file with a byte order mark', () => {
+test.each([
+  ['without', ''],
+  ['with', '\uFEFF'],
+])('prints one JSON object for a file %s a byte order mark', (_name, prefix) => {
   const { stdout } = runReplay(
-    writeTrace('\uFEFF{"durationMs":500,"frames":[],"audioWindows":null}'),
+    writeTrace(`${prefix}{"durationMs":500,"frames":[],"audioWindows":null}`),
   );
 
   expect(Object.keys(JSON.parse(stdout))).toEqual([

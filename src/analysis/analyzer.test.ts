@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { arbitrarySteps } from '../../test/builders/arbitrary-steps';
-import { repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
 import {
   analyzeSteps,
   buildAnalyzer,

@@ -1,4 +1,4 @@
-import { repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
 import { buildSpeech, NO_READINGS, PAUSE, type Windows } from '../../test/builders/sensors';
 import { createAudioSampler } from './audio-sampler';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { arbitrarySteps } from '../../test/builders/arbitrary-steps';
-import { repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
 import {
   analyzeSteps,
   buildFace,
@@ -194,7 +194,7 @@ describe('clipping', () => {
     ]);
   });
 
-  test('waits out the gap after another Sound message', () => {
+  test('stays pending through the 4 s gap after another Sound message', () => {
     expect(listEvents([...repeat(3, QUIET), CLAP, ...repeat(10, {})])).toEqual([
       'tooQuiet@1500',
       'clipping@5500',
@@ -214,11 +214,11 @@ describe('a quiet voice', () => {
     expect(listEvents([word, word, ...repeat(6, SILENT), word])).toEqual(['tooQuiet@4500']);
   });
 
-  test('its message leaves after a pause of 2 s', () => {
+  test('its message is removed after a pause of 2 s', () => {
     expect(listMessages([...repeat(3, QUIET), ...repeat(5, SILENT)]).at(-1)).toBe('');
   });
 
-  test('its message leaves when the meter is lost', () => {
+  test('its message is removed when the meter is lost', () => {
     expect(listMessages([...repeat(3, QUIET), ...repeat(4, { windows: NO_READINGS })]).at(-1)).toBe(
       '',
     );
@@ -226,7 +226,7 @@ describe('a quiet voice', () => {
 });
 
 describe('no voice', () => {
-  test('for 5 s while the prompter runs is tooQuiet in other words', () => {
+  test('for 5 s while the prompter runs is tooQuiet with the noVoice message', () => {
     const events = analyzeSteps([{}, SILENT, ...repeat(10, SILENT)]).flatMap(
       (result) => result.events,
     );
@@ -250,11 +250,11 @@ describe('no voice', () => {
 });
 
 describe('messages', () => {
-  test('a message leaves when its condition clears', () => {
+  test('a message is removed when its condition clears', () => {
     expect(listMessages([...repeat(4, DARK), {}])).toEqual(['', '', 'tooDark', 'tooDark', '']);
   });
 
-  test('no face is shown even while the rate limits hold its event back', () => {
+  test('no face is shown even while the rate limits suppress its event', () => {
     const steps = [...repeat(3, DARK), ...repeat(3, NO_FACE)];
 
     expect([listEvents(steps), listMessages(steps).at(-1)]).toEqual([['tooDark@1500'], 'noFace']);

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { arbitrarySteps } from '../../test/builders/arbitrary-steps';
-import { buildSamples, repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
+import { buildSamples } from '../../test/builders/samples';
 import { analyzeSteps, buildFace, buildSpeech, type Step } from '../../test/builders/sensors';
 import { computeSum } from '../lib/math';
 import { findBestFix, listDeductions } from './deductions';
@@ -41,13 +42,13 @@ describe('listDeductions', () => {
     expect(getLosses(recordSamples(repeat(4, step)))).toEqual(expected);
   });
 
-  test('clipped pixels on a dim face are not blamed on low light', () => {
+  test('clipped pixels on a dim face are not attributed to low light', () => {
     const face = buildFace({ meanLuminance: 0.32, clippedRatio: 0.1 });
 
     expect(getLosses(recordSamples([{ face }]))).toEqual({ tooBright: 20, tooDark: 10 });
   });
 
-  test('noise is told apart from a low level', () => {
+  test('noise is distinguished from a low level', () => {
     expect(getLosses(buildSamples([{ audio: 65, noisy: true }]))).toEqual({
       noisyRoom: 25,
       tooQuiet: 10,

@@ -1,4 +1,5 @@
-import { buildSamples, repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
+import { buildSamples } from '../../test/builders/samples';
 import { analyzeDelivery } from './delivery';
 import type { Sample } from './types';
 

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildSamples, repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
+import { buildSamples } from '../../test/builders/samples';
 import { findBestMoments } from './moments';
 import type { Sample } from './types';
 

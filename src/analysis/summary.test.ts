@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { buildSamples, repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
+import { buildSamples } from '../../test/builders/samples';
 import { scoreTake } from './summary';
 
 const UNMETERED = { audio: null, dbfs: null, voiced: false };

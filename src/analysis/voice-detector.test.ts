@@ -1,4 +1,4 @@
-import { repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
 import { createVoiceDetector } from './voice-detector';
 
 function detectVoice(...runs: (number | null)[][]) {

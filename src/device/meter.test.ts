@@ -48,7 +48,7 @@ describe('readings', () => {
     expect(session.readAudioLevel().peakDbfs).toBe(-9);
   });
 
-  it('does not take sustained clipping for a frozen level', async () => {
+  it('does not treat sustained clipping as a frozen level', async () => {
     const session = await openSession();
     native.microphoneLevel = { peakDbfs: 0, rmsDbfs: -3 };
     expect(readLevels(session, 25)).not.toContain(null);

@@ -15,7 +15,7 @@ const LAYOUTS = [
 const MEDIUM_LAYOUT = { area: { width: 337, height: 131 }, fontSize: 27 };
 const arbitraryLayout = fc.constantFrom(...LAYOUTS);
 
-function paginate(body: string, layout = MEDIUM_LAYOUT): Page[] {
+function paginateBody(body: string, layout = MEDIUM_LAYOUT): Page[] {
   const { lines, isJapanese } = parseScript(body);
   return lines.flatMap((line) => paginateLine(line, { ...layout, isJapanese }));
 }
@@ -28,7 +28,7 @@ describe('any line', () => {
   test('keeps every grapheme, whole and in order', () => {
     fc.assert(
       fc.property(arbitraryLine, arbitraryLayout, (body, layout) => {
-        const graphemes = paginate(body, layout).flatMap((page) => [
+        const graphemes = paginateBody(body, layout).flatMap((page) => [
           ...splitGraphemes(getText(page)),
         ]);
 
@@ -40,7 +40,7 @@ describe('any line', () => {
   test('has no page that exceeds the area', () => {
     fc.assert(
       fc.property(arbitraryLine, arbitraryLayout, (body, layout) => {
-        for (const page of paginate(body, layout)) {
+        for (const page of paginateBody(body, layout)) {
           const rowWidth = layout.area.width / page.fontSize;
           const rowCount = Math.floor(layout.area.height / (page.fontSize * LINE_HEIGHT_RATIO));
           const tokens = breakWideWords(measureWords(getText(page)), rowWidth);
@@ -54,7 +54,7 @@ describe('any line', () => {
   test('shows each page for part of its time', () => {
     fc.assert(
       fc.property(arbitraryLine, arbitraryLayout, (body, layout) => {
-        const pages = paginate(body, layout);
+        const pages = paginateBody(body, layout);
 
         expect(pages.map(({ startProgress }) => findPageIndex(pages, startProgress))).toEqual(
           pages.map((_, index) => index),
@@ -66,7 +66,7 @@ describe('any line', () => {
 
 describe('a short line', () => {
   test('keeps the preferred size when it fits', () => {
-    expect(paginate('Hello there')).toEqual([
+    expect(paginateBody('Hello there')).toEqual([
       { segments: [{ text: 'Hello there', isDirection: false }], fontSize: 27, startProgress: 0 },
     ]);
   });
@@ -79,7 +79,7 @@ describe('a short line', () => {
 
     fc.assert(
       fc.property(words, arbitraryLayout, (line, layout) => {
-        expect(paginate(line.join(' '), layout)).toHaveLength(1);
+        expect(paginateBody(line.join(' '), layout)).toHaveLength(1);
       }),
     );
   });
@@ -89,17 +89,17 @@ describe('a short line', () => {
     ['Japanese', 'あ'.repeat(35)],
     ['Korean', '가나다라 '.repeat(7)],
   ])('of 14 word equivalents in %s is never paged', (_language, line) => {
-    expect(LAYOUTS.map((layout) => paginate(line, layout).length)).toEqual([1, 1, 1, 1, 1, 1]);
+    expect(LAYOUTS.map((layout) => paginateBody(line, layout).length)).toEqual([1, 1, 1, 1, 1, 1]);
   });
 
   test('of mixed directions stays one segment', () => {
-    expect(paginate('שלום New York היום')[0]?.segments).toEqual([
+    expect(paginateBody('שלום New York היום')[0]?.segments).toEqual([
       { text: 'שלום New York היום', isDirection: false },
     ]);
   });
 
   test('that is unreadable at any size is paged', () => {
-    expect(paginate('สวัสดีครับ'.repeat(100))[1]?.fontSize).toBe(27);
+    expect(paginateBody('สวัสดีครับ'.repeat(100))[1]?.fontSize).toBe(27);
   });
 });
 
@@ -108,7 +108,7 @@ describe('a long line', () => {
     'of 300 words shows each word in its own share of the time at %j',
     (layout) => {
       const words = Array.from({ length: 300 }, (_, index) => `w${index}`);
-      const pages = paginate(words.join(' '), layout);
+      const pages = paginateBody(words.join(' '), layout);
       const pageWords = pages.map((page) => getText(page).split(' '));
 
       expect(
@@ -137,16 +137,16 @@ describe('a long line', () => {
       `好。${'字'.repeat(34)}`,
     ],
   ])('breaks at %s', (_name, line, expected) => {
-    expect(paginate(line).map(getText)[0]).toBe(expected);
+    expect(paginateBody(line).map(getText)[0]).toBe(expected);
   });
 
   test('stays on its last page at the end', () => {
-    expect(findPageIndex(paginate('字'.repeat(100)), 1)).toBe(2);
+    expect(findPageIndex(paginateBody('字'.repeat(100)), 1)).toBe(2);
   });
 
   test.each(['a', '.', '“', '[a]', '字'])('of 20,000 characters of %p loses none', (unit) => {
     const line = unit.repeat(20_000 / unit.length);
 
-    expect(paginate(line).map(getText).join('')).toBe(line);
+    expect(paginateBody(line).map(getText).join('')).toBe(line);
   });
 });

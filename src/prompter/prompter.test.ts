@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { repeat } from '../../test/builders/samples';
+import { repeat } from '../../test/builders/repeat';
 import { createPrompter, type Prompter, type PrompterControls } from './prompter';
 
 const CONTROLS: PrompterControls = {

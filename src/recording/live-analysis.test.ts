@@ -1,8 +1,9 @@
+import { buildScript } from '../../test/builders/models';
 import { createSpeech, ROOM_TONE } from '../../test/fakes/fake-camera';
 import { FakePhone } from '../../test/fakes/fake-phone';
-import { advanceTime, restartProcess } from '../../test/fixtures/app-process';
-import { listTakes, visitCamera } from '../../test/fixtures/camera-visit';
-import { buildScript } from '../../test/fixtures/models';
+import { advanceTimers, restartProcess } from '../../test/fixtures/app-process';
+import { visitCamera } from '../../test/fixtures/camera-visit';
+import { listStoredTakes } from '../../test/steps/stored-data';
 
 /** Each line lasts 6 s at 140 wpm. */
 const SCRIPT = buildScript('a', { body: `${'word '.repeat(14)}\n`.repeat(5) });
@@ -21,14 +22,14 @@ async function recordTake(options: Parameters<typeof visitCamera>[1]) {
   const { pressRecord } = await visitCamera(phone, options);
   await pressRecord(8000);
   await pressRecord();
-  return (await listTakes(phone))[0]!;
+  return (await listStoredTakes(phone))[0]!;
 }
 
 it('coaches before the take and stores none of it', async () => {
   const goodFace = phone.camera.face;
   phone.camera.face = null;
   const { pressRecord, getState } = await visitCamera(phone);
-  await advanceTime(2000);
+  await advanceTimers(2000);
   expect(getState().messages).toMatchObject([{ code: 'noFace' }]);
 
   phone.camera.face = goodFace;
@@ -67,7 +68,7 @@ describe('a level of -160 dBFS during a take', () => {
     const { pressRecord, getState } = await visitCamera(phone);
     await pressRecord(3000);
     phone.camera.getLevel = () => SILENCED_LEVEL;
-    await advanceTime(2500);
+    await advanceTimers(2500);
     expect(getState()).toMatchObject({ phase: 'recording', isMeterLost: true, peakDbfs: null });
   });
 
@@ -76,7 +77,7 @@ describe('a level of -160 dBFS during a take', () => {
     phone.camera.getLevel = () => SILENCED_LEVEL;
     await pressRecord(3000);
     phone.camera.getLevel = () => ROOM_TONE;
-    await advanceTime(500);
+    await advanceTimers(500);
     expect(getState()).toMatchObject({ isMeterLost: false, peakDbfs: ROOM_TONE.peakDbfs });
   });
 
@@ -119,7 +120,7 @@ describe('voice pacing', () => {
     expect(getState().prompter).toMatchObject({ mode: 'waiting', lineIndex: 0 });
 
     phone.camera.getLevel = createSpeech(-8);
-    await advanceTime(7000);
+    await advanceTimers(7000);
     expect(getState().prompter).toMatchObject({ mode: 'running', lineIndex: 1 });
   });
 
@@ -148,12 +149,12 @@ it('gives a take recovered after a crash the scores and highlights of a stopped 
     await visit.pressRecord(8000);
     phone.camera.face = null;
     phone.camera.getLevel = () => ROOM_TONE;
-    await advanceTime(4000);
+    await advanceTimers(4000);
     return visit;
   }
 
   async function readResult() {
-    const { id, createdAt, stopReason, ...take } = (await listTakes(phone))[0]!;
+    const { id, createdAt, stopReason, ...take } = (await listStoredTakes(phone))[0]!;
     return { take, highlights: await phone.repository.listHighlights(id) };
   }
 

@@ -1,7 +1,7 @@
+import { buildScript } from '../../test/builders/models';
 import { FakePhone } from '../../test/fakes/fake-phone';
-import { advanceTime, getToastKey } from '../../test/fixtures/app-process';
+import { advanceTimers, getToastKey } from '../../test/fixtures/app-process';
 import { visitCamera } from '../../test/fixtures/camera-visit';
-import { buildScript } from '../../test/fixtures/models';
 
 const SCRIPT = buildScript('a', { wpm: 120 });
 
@@ -23,7 +23,7 @@ it('saves the pace and no other field of the script', async () => {
   const { controller } = await visitCamera(phone, { script: SCRIPT });
   controller.setControls({ wpm: 180 });
   controller.savePace();
-  await advanceTime();
+  await advanceTimers();
   expect(await phone.repository.getScript('a')).toEqual({ ...SCRIPT, wpm: 180 });
 });
 
@@ -31,7 +31,7 @@ it('does not write an unchanged pace', async () => {
   const { leave } = await visitCamera(phone, { script: SCRIPT });
   const upsertScript = jest.spyOn(phone.repository, 'upsertScript');
   leave();
-  await advanceTime();
+  await advanceTimers();
   expect(upsertScript).not.toHaveBeenCalled();
 });
 
@@ -39,20 +39,31 @@ it('creates no script for the pace of a take without one', async () => {
   const { controller, leave } = await visitCamera(phone);
   controller.setControls({ wpm: 180 });
   leave();
-  await advanceTime();
+  await advanceTimers();
   expect(await phone.repository.countScripts()).toBe(0);
 });
 
-it('reports a failed save, and retries it when the screen is left', async () => {
+it('reports a failed save', async () => {
+  const { controller, connection } = await visitCamera(phone, { script: SCRIPT });
+  connection.failingMethods = 'all';
+  controller.setControls({ wpm: 180 });
+
+  controller.savePace();
+  await advanceTimers();
+
+  expect(getToastKey()).toBe('errors.write');
+});
+
+it('retries a failed save when the screen is left', async () => {
   const { controller, connection, leave } = await visitCamera(phone, { script: SCRIPT });
   connection.failingMethods = 'all';
   controller.setControls({ wpm: 180 });
   controller.savePace();
-  await advanceTime();
-  expect(getToastKey()).toBe('errors.write');
+  await advanceTimers();
 
   connection.restore();
   leave();
-  await advanceTime();
+  await advanceTimers();
+
   expect(await phone.repository.getScript('a')).toMatchObject({ wpm: 180 });
 });

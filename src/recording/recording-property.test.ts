@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { advanceTime } from '../../test/fixtures/app-process';
-import { getHeldResources, listTakes, NO_RESOURCES } from '../../test/fixtures/camera-visit';
+import { advanceTimers } from '../../test/fixtures/app-process';
+import { getHeldResources, NO_RESOURCES } from '../../test/fixtures/camera-visit';
 import { RecordingSimulation, type Action } from '../../test/fixtures/recording-simulation';
+import { listStoredTakes } from '../../test/steps/stored-data';
 import { isTakeActive } from './recording-store';
 
 const RUN_COUNT = 1000;
@@ -50,7 +51,7 @@ const action = fc.oneof(
     3,
     'setCaptureFaults',
     generateSubset({
-      strayFileDelayMs: fc.constantFrom(null, 0, 40, 3000),
+      orphanFileDelayMs: fc.constantFrom(null, 0, 40, 3000),
       interruptsOnOpen: isRarelyTrue,
     }),
   ),
@@ -90,7 +91,7 @@ async function runSteps(simulation: RecordingSimulation, randomSteps: Step[]) {
   for (const { action, waitMs } of randomSteps) {
     await simulation.applyAction(action);
     if (waitMs === null) continue;
-    await advanceTime(waitMs);
+    await advanceTimers(waitMs);
     const phase = simulation.controllers.at(-1)?.store.getState().phase;
     if (phase === 'recording') expect(simulation.phone.camera.endRecording).not.toBeNull();
     if (phase === 'setup' || phase === 'countdown') {
@@ -104,14 +105,14 @@ async function runSteps(simulation: RecordingSimulation, randomSteps: Step[]) {
 
 async function expectReleasedResources(simulation: RecordingSimulation) {
   simulation.stopOpeningScreens();
-  await advanceTime(SETTLE_MS);
+  await advanceTimers(SETTLE_MS);
   expect(getHeldResources(simulation.phone)).toEqual(NO_RESOURCES);
   expect(simulation.controllers.filter(({ store }) => isTakeActive(store.getState()))).toEqual([]);
   expect(simulation.violations).toEqual([]);
 }
 
 async function expectOneTakePerVideo({ phone, footagePaths }: RecordingSimulation) {
-  const takes = await listTakes(phone);
+  const takes = await listStoredTakes(phone);
   const thumbnailPaths = phone.disk.files.listFiles('thumbnails');
   const expectedPaths = [...footagePaths].sort();
   expect(takes.map(({ filePath }) => filePath).sort()).toEqual(expectedPaths);
@@ -143,7 +144,7 @@ it('ends every non-empty recording as exactly one take, and releases every resou
       await simulation.restart(0);
       await expectOneTakePerVideo(simulation);
 
-      for (const { state, stopReason } of await listTakes(simulation.phone)) {
+      for (const { state, stopReason } of await listStoredTakes(simulation.phone)) {
         outcomes.add(`${state} ${stopReason}`);
       }
     },

@@ -1,11 +1,7 @@
 import { FakePhone } from '../../test/fakes/fake-phone';
-import { advanceTime, getToastKey, restartProcess } from '../../test/fixtures/app-process';
-import {
-  getHeldResources,
-  listTakes,
-  NO_RESOURCES,
-  visitCamera,
-} from '../../test/fixtures/camera-visit';
+import { advanceTimers, getToastKey, restartProcess } from '../../test/fixtures/app-process';
+import { getHeldResources, NO_RESOURCES, visitCamera } from '../../test/fixtures/camera-visit';
+import { listStoredTakes } from '../../test/steps/stored-data';
 import { deleteTakes } from '../takes/delete-takes';
 import { MAX_TAKE_MS } from './limits';
 import { STORE_TIMEOUT_MS } from './take-recorder';
@@ -22,14 +18,14 @@ beforeEach(async () => {
 afterEach(() => jest.clearAllTimers());
 
 async function expectOneScoredTake(fields: object) {
-  expect(await listTakes(phone)).toMatchObject([
+  expect(await listStoredTakes(phone)).toMatchObject([
     { state: 'ready', totalScore: expect.any(Number), sizeBytes: 5_000_000, ...fields },
   ]);
   expect(phone.disk.entries.has(phone.camera.recordings[0]!.path)).toBe(true);
 }
 
 async function getTakeId() {
-  return (await listTakes(phone))[0]!.id;
+  return (await listStoredTakes(phone))[0]!.id;
 }
 
 describe('a take that ends without the user', () => {
@@ -48,7 +44,7 @@ describe('a take that ends without the user', () => {
   ])('is kept and scored after %s, with the reason %s', async (_cause, stopReason, endTake) => {
     await visit.pressRecord(5000);
     endTake();
-    await advanceTime();
+    await advanceTimers();
 
     await expectOneScoredTake({ stopReason, durationMs: 5000 });
     expect(visit.getState()).toMatchObject({ phase: 'finished', takeId: await getTakeId() });
@@ -61,7 +57,7 @@ describe('a take that ends without the user', () => {
     phone.camera.endRecording?.('error');
     phone.setAppState('background');
     phone.setAppState('active');
-    await advanceTime();
+    await advanceTimers();
 
     await expectOneScoredTake({ stopReason: 'interruption' });
     expect(phone.camera.openSessions.size).toBe(0);
@@ -72,7 +68,7 @@ describe('a take that ends without the user', () => {
     await visit.pressRecord();
     for (let freeBytes = 520e6; freeBytes > 0; freeBytes -= 40e6) {
       phone.disk.freeBytes = freeBytes;
-      await advanceTime(1000);
+      await advanceTimers(1000);
     }
     await expectOneScoredTake({ stopReason: 'storage', durationMs: 10_000 });
   });
@@ -84,21 +80,21 @@ describe('a take that ends without the user', () => {
     await visit.pressRecord(5000);
     phone.disk.freeBytes = 50e6;
     raiseError();
-    await advanceTime();
+    await advanceTimers();
     await expectOneScoredTake({ stopReason: 'storage' });
   });
 
   it('stops at 30 minutes', async () => {
     await visit.pressRecord(MAX_TAKE_MS - 100);
     expect(visit.getState().phase).toBe('recording');
-    await advanceTime(100);
+    await advanceTimers(100);
     await expectOneScoredTake({ stopReason: 'durationLimit', durationMs: MAX_TAKE_MS });
   });
 
   it('stores no sample past 30 minutes when its timer is late', async () => {
     await visit.pressRecord(5000);
     jest.setSystemTime(Date.now() + MAX_TAKE_MS);
-    await advanceTime(100);
+    await advanceTimers(100);
     expect(await phone.repository.listSamples(await getTakeId())).toHaveLength(3600);
   });
 });
@@ -106,7 +102,7 @@ describe('a take that ends without the user', () => {
 it('continues while the app is only inactive', async () => {
   await visit.pressRecord(1000);
   phone.setAppState('inactive');
-  await advanceTime(1000);
+  await advanceTimers(1000);
   expect(visit.getState().phase).toBe('recording');
 });
 
@@ -120,7 +116,7 @@ it('keeps a valid file when the recorder reports an error after the stop', async
 it('releases everything when the screen is left during a take', async () => {
   await visit.pressRecord(5000);
   visit.leave();
-  await advanceTime();
+  await advanceTimers();
   expect(getHeldResources(phone)).toEqual(NO_RESOURCES);
 });
 
@@ -128,7 +124,7 @@ describe('during a take', () => {
   it('the stored samples are never more than 2 s behind', async () => {
     await visit.pressRecord();
     for (let elapsedMs = 100; elapsedMs <= 10_000; elapsedMs += 100) {
-      await advanceTime(100);
+      await advanceTimers(100);
       const storedMs = (await phone.repository.listSamples(await getTakeId())).length * 500;
       expect(elapsedMs - storedMs).toBeLessThanOrEqual(2000);
     }
@@ -137,8 +133,8 @@ describe('during a take', () => {
   it('a coaching event is stored within 2 s of its message', async () => {
     await visit.pressRecord();
     phone.camera.face = null;
-    while (visit.getState().messages.length === 0) await advanceTime(100);
-    await advanceTime(2000);
+    while (visit.getState().messages.length === 0) await advanceTimers(100);
+    await advanceTimers(2000);
     expect(await phone.repository.listCoachingEvents(await getTakeId())).toMatchObject([
       { code: 'noFace' },
     ]);
@@ -173,7 +169,7 @@ describe('a database that fails', () => {
     await visit.pressRecord(5000);
     await visit.pressRecord();
     await restartProcess(phone);
-    expect(await listTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 5_000_000 }]);
+    expect(await listStoredTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 5_000_000 }]);
   });
 
   it('leaves the scoring to the next launch when samples cannot be read', async () => {
@@ -192,9 +188,9 @@ describe('a database that fails', () => {
   ])('loses the last %i ms of samples and leaves the take %s', async (lostMs, state) => {
     await visit.pressRecord(5000);
     visit.connection.failingMethods = ['appendAnalysis'];
-    await advanceTime(lostMs);
+    await advanceTimers(lostMs);
     await visit.pressRecord();
-    expect(await listTakes(phone)).toMatchObject([{ state, sizeBytes: 5_000_000 }]);
+    expect(await listStoredTakes(phone)).toMatchObject([{ state, sizeBytes: 5_000_000 }]);
   });
 });
 
@@ -222,7 +218,7 @@ describe('a database that hangs', () => {
   it('stores and scores the take when it responds after the timeout', async () => {
     await visit.pressRecord(STORE_TIMEOUT_MS);
     visit.connection.restore();
-    await advanceTime();
+    await advanceTimers();
     await expectOneScoredTake({ stopReason: 'user', durationMs: 5000 });
   });
 });
@@ -231,12 +227,12 @@ it('does not restore a take that was deleted while it was being stored', async (
   await visit.pressRecord(5000);
   visit.connection.hang();
   visit.leave();
-  const deletion = deleteTakes(visit.services, await listTakes(phone));
-  await advanceTime();
+  const deletion = deleteTakes(visit.services, await listStoredTakes(phone));
+  await advanceTimers();
   visit.connection.restore();
   await deletion;
-  await advanceTime();
+  await advanceTimers();
 
-  expect(await listTakes(phone)).toEqual([]);
+  expect(await listStoredTakes(phone)).toEqual([]);
   expect(phone.disk.entries.size).toBe(0);
 });

@@ -89,10 +89,10 @@ describe('limitEdit', () => {
           arbitraryGraphemes,
           arbitraryGraphemes,
           fc.nat(12),
-          (before, pasted, after, room) => {
+          (before, pasted, after, freeLength) => {
             const previous = [...before, ...after].join('');
             const edited = [...before, ...pasted, ...after];
-            const maxLength = previous.length + room;
+            const maxLength = previous.length + freeLength;
             check(
               limitEdit(previous, edited.join(''), maxLength).text,
               previous,

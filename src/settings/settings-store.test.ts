@@ -77,7 +77,7 @@ describe('a change', () => {
     ['first and second', [false, false]],
   ])(
     'matches the database after the %s of two overlapping writes fails',
-    async (_index, outcomes) => {
+    async (_name, outcomes) => {
       const { writeSettings } = phone.repository;
       const spy = jest.spyOn(phone.repository, 'writeSettings');
       for (const succeeds of outcomes) {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildScript } from '../../test/fixtures/models';
+import { buildScript } from '../../test/builders/models';
 import { openMemoryDatabase } from '../../test/open-memory-database';
 import { NewerDatabaseError } from './migrations';
 import type { Repository } from './repository';
@@ -85,10 +85,13 @@ describe('a database of schema version 1', () => {
     expect(await readSchema(database)).toEqual(await readSchema(newDatabase));
   });
 
-  it('passes the integrity and foreign key checks', async () => {
+  it('passes the integrity check', async () => {
     expect(await database.getAllAsync('PRAGMA integrity_check', [])).toEqual([
       { integrity_check: 'ok' },
     ]);
+  });
+
+  it('passes the foreign key check', async () => {
     expect(await database.getAllAsync('PRAGMA foreign_key_check', [])).toEqual([]);
   });
 

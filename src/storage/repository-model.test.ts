@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { createMemoryRepository } from '../../test/fakes/memory-repository';
 import {
   buildEvent,
   buildHighlight,
   buildSample,
   buildScript,
   buildTake,
-} from '../../test/fixtures/models';
+} from '../../test/builders/models';
+import { createMemoryRepository } from '../../test/fakes/memory-repository';
 import { openMemoryDatabase } from '../../test/open-memory-database';
 import { COACH_ROLES } from '../analysis/types';
 import { DEFAULT_SETTINGS } from '../settings/settings-store';

@@ -1,11 +1,11 @@
-import { createMemoryRepository } from '../../test/fakes/memory-repository';
 import {
   buildEvent,
   buildHighlight,
   buildSample,
   buildScript,
   buildTake,
-} from '../../test/fixtures/models';
+} from '../../test/builders/models';
+import { createMemoryRepository } from '../../test/fakes/memory-repository';
 import { openMemoryDatabase } from '../../test/open-memory-database';
 import { DEFAULT_SETTINGS } from '../settings/settings-store';
 import type { TakeFilter } from './models';
@@ -170,12 +170,15 @@ describe.each([
       expect(await listTakeIds(ALL, 3)).toEqual(['a', 'd', 'c']);
     });
 
-    it('filters by script, and by the absence of one', async () => {
+    it.each<[TakeFilter, string]>([
+      [{ kind: 'script', scriptId: 'a' }, 'a0'],
+      [{ kind: 'noScript' }, 'unscripted'],
+    ])('filters by %j', async (filter, expectedId) => {
       await createScoredTakes('a', [70]);
       await createScoredTakes('b', [70]);
       await repository.createTake(buildTake('unscripted'));
-      expect(await listTakeIds({ kind: 'script', scriptId: 'a' })).toEqual(['a0']);
-      expect(await listTakeIds({ kind: 'noScript' })).toEqual(['unscripted']);
+
+      expect(await listTakeIds(filter)).toEqual([expectedId]);
     });
 
     it('takes previousScore from the preceding scored take of the same script', async () => {

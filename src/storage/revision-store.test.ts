@@ -1,5 +1,5 @@
+import { buildSample, buildScript, buildTake } from '../../test/builders/models';
 import { createMemoryRepository } from '../../test/fakes/memory-repository';
-import { buildSample, buildScript, buildTake } from '../../test/fixtures/models';
 import type { Repository } from './repository';
 import { publishRevisions, useRevisionStore } from './revision-store';
 

@@ -1,7 +1,7 @@
+import { buildHighlight } from '../../test/builders/models';
 import { FakePhone } from '../../test/fakes/fake-phone';
 import { launchProcess } from '../../test/fixtures/app-process';
-import { buildHighlight } from '../../test/fixtures/models';
-import { storeTake } from '../../test/fixtures/stored-take';
+import { storeUnscoredTake } from '../../test/steps/stored-data';
 import type { AppServices } from '../services/app-services';
 import type { Take } from '../storage/models';
 import { createThumbnails } from './create-thumbnails';
@@ -18,7 +18,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   phone = new FakePhone();
   services = { ...phone.services, repository: phone.repository };
-  take = await storeTake(phone, 't', { state: 'ready', durationMs: 10_001 });
+  take = await storeUnscoredTake(phone, 't', { state: 'ready', durationMs: 10_001 });
   await phone.repository.updateTake('t', {}, [buildHighlight(1), buildHighlight(2)]);
 
   frameTimes = {};

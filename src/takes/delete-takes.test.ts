@@ -1,7 +1,6 @@
 import { FakePhone } from '../../test/fakes/fake-phone';
-import { advanceTime, launchProcess, restartProcess } from '../../test/fixtures/app-process';
-import { listTakes } from '../../test/fixtures/camera-visit';
-import { storeTake } from '../../test/fixtures/stored-take';
+import { advanceTimers, launchProcess, restartProcess } from '../../test/fixtures/app-process';
+import { listStoredTakes, storeUnscoredTake } from '../../test/steps/stored-data';
 import type { AppServices } from '../services/app-services';
 import type { Take } from '../storage/models';
 import { deleteTakes } from './delete-takes';
@@ -22,13 +21,13 @@ let take: Take;
 beforeEach(async () => {
   jest.useFakeTimers();
   phone = new FakePhone();
-  await storeTake(phone, 'kept');
-  take = await storeTake(phone, 'deleted');
+  await storeUnscoredTake(phone, 'kept');
+  take = await storeUnscoredTake(phone, 'deleted');
   services = await launchProcess(phone);
 });
 
 async function expectCompleteDeletion() {
-  expect(await listTakes(phone)).toMatchObject([{ id: 'kept' }]);
+  expect(await listStoredTakes(phone)).toMatchObject([{ id: 'kept' }]);
   expect([...phone.disk.entries.keys()].sort()).toEqual(KEPT_PATHS);
   expect(await phone.repository.listSamples(take.id)).toEqual([]);
   expect(await phone.repository.listTombstones()).toEqual([]);
@@ -69,7 +68,7 @@ it.each(STEP_INDEXES)('completes at the next launch after a kill at step %i', as
     injectFault(stepIndex, () => new Promise(() => {})),
     [take],
   );
-  await advanceTime();
+  await advanceTimers();
   expect(await phone.repository.listTombstones()).toHaveLength(1);
 
   await restartProcess(phone);
@@ -94,5 +93,5 @@ it('does not import a video that still cannot be deleted at the next launch', as
   jest.spyOn(phone.disk.files, 'deleteFile').mockRejectedValue(new Error('Access denied.'));
   await deleteTakes(services, [take]);
   await restartProcess(phone);
-  expect(await listTakes(phone)).toMatchObject([{ id: 'kept' }]);
+  expect(await listStoredTakes(phone)).toMatchObject([{ id: 'kept' }]);
 });

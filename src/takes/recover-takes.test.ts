@@ -1,3 +1,4 @@
+import { buildTake } from '../../test/builders/models';
 import { FakePhone } from '../../test/fakes/fake-phone';
 import {
   FaultyConnection,
@@ -5,9 +6,7 @@ import {
   launchProcess,
   restartProcess,
 } from '../../test/fixtures/app-process';
-import { listTakes } from '../../test/fixtures/camera-visit';
-import { buildTake } from '../../test/fixtures/models';
-import { storeTake } from '../../test/fixtures/stored-take';
+import { listStoredTakes, storeUnscoredTake } from '../../test/steps/stored-data';
 import type { Repository } from '../storage/repository';
 
 let phone: FakePhone;
@@ -19,9 +18,9 @@ beforeEach(() => {
 
 describe('an unfinished take', () => {
   it('in the recording state is scored, with the duration of its samples', async () => {
-    await storeTake(phone, 't');
+    await storeUnscoredTake(phone, 't');
     await launchProcess(phone);
-    expect(await listTakes(phone)).toMatchObject([
+    expect(await listStoredTakes(phone)).toMatchObject([
       {
         state: 'ready',
         stopReason: 'recovered',
@@ -34,9 +33,13 @@ describe('an unfinished take', () => {
   });
 
   it('in the analyzing state keeps its stop reason and duration', async () => {
-    await storeTake(phone, 't', { state: 'analyzing', stopReason: 'storage', durationMs: 10_240 });
+    await storeUnscoredTake(phone, 't', {
+      state: 'analyzing',
+      stopReason: 'storage',
+      durationMs: 10_240,
+    });
     await launchProcess(phone);
-    expect(await listTakes(phone)).toMatchObject([
+    expect(await listStoredTakes(phone)).toMatchObject([
       { state: 'ready', stopReason: 'storage', durationMs: 10_240 },
     ]);
   });
@@ -45,20 +48,20 @@ describe('an unfinished take', () => {
     await phone.repository.createTake(buildTake('t'));
     phone.disk.writeFile('takes/t.mp4', 1000);
     await launchProcess(phone);
-    expect(await listTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 1000 }]);
+    expect(await listStoredTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 1000 }]);
   });
 
   it('without a file is removed', async () => {
     await phone.repository.createTake(buildTake('t'));
     await launchProcess(phone);
-    expect(await listTakes(phone)).toEqual([]);
+    expect(await listStoredTakes(phone)).toEqual([]);
   });
 
   it('with an empty file is removed together with the file', async () => {
-    await storeTake(phone, 't');
+    await storeUnscoredTake(phone, 't');
     phone.disk.writeFile('takes/t.mp4', 0);
     await launchProcess(phone);
-    expect(await listTakes(phone)).toEqual([]);
+    expect(await listStoredTakes(phone)).toEqual([]);
     expect(phone.disk.entries.size).toBe(0);
   });
 });
@@ -67,7 +70,7 @@ it('keeps a finished take whose file is missing', async () => {
   const take = buildTake('t', { state: 'ready', totalScore: 80 });
   await phone.repository.createTake(take);
   await launchProcess(phone);
-  expect(await listTakes(phone)).toMatchObject([take]);
+  expect(await listStoredTakes(phone)).toMatchObject([take]);
 });
 
 describe('a file without a row', () => {
@@ -77,7 +80,7 @@ describe('a file without a row', () => {
       phone.disk.entries.set(filePath, { sizeBytes: 1000, modifiedAt: 1234 });
       await launchProcess(phone);
       await restartProcess(phone);
-      expect(await listTakes(phone)).toMatchObject([
+      expect(await listStoredTakes(phone)).toMatchObject([
         { filePath, state: 'failed', stopReason: 'recovered', sizeBytes: 1000, createdAt: 1234 },
       ]);
     },
@@ -86,14 +89,14 @@ describe('a file without a row', () => {
   it('is deleted when it is empty', async () => {
     phone.disk.writeFile('takes/a.mp4', 0);
     await launchProcess(phone);
-    expect(await listTakes(phone)).toEqual([]);
+    expect(await listStoredTakes(phone)).toEqual([]);
     expect(phone.disk.entries.size).toBe(0);
   });
 
   it('is left alone when it is not a video', async () => {
     phone.disk.writeFile('takes/.DS_Store', 1000);
     await launchProcess(phone);
-    expect(await listTakes(phone)).toEqual([]);
+    expect(await listStoredTakes(phone)).toEqual([]);
     expect(phone.disk.entries.size).toBe(1);
   });
 });
@@ -117,11 +120,11 @@ describe('scratch files', () => {
 });
 
 it('recovers the other takes when one fails', async () => {
-  await storeTake(phone, 'a');
-  await storeTake(phone, 'b');
+  await storeUnscoredTake(phone, 'a');
+  await storeUnscoredTake(phone, 'b');
   jest.spyOn(phone.repository, 'listSamples').mockRejectedValueOnce(new Error('Disk I/O error.'));
   await launchProcess(phone);
-  expect(await listTakes(phone)).toMatchObject([
+  expect(await listStoredTakes(phone)).toMatchObject([
     { id: 'b', state: 'ready' },
     { id: 'a', state: 'recording' },
   ]);
@@ -135,7 +138,7 @@ it.each<keyof Repository>([
   'updateTake',
   'createTake',
 ])('reports a failure of %s, and completes at the next launch', async (method) => {
-  await storeTake(phone, 't');
+  await storeUnscoredTake(phone, 't');
   phone.disk.writeFile('takes/orphan.mp4', 1000);
   const connection = new FaultyConnection(phone.repository);
   connection.failingMethods = [method];
@@ -143,7 +146,7 @@ it.each<keyof Repository>([
   expect(getToastKey()).toBe('errors.takeDeferred');
 
   await restartProcess(phone);
-  expect(await listTakes(phone)).toMatchObject([
+  expect(await listStoredTakes(phone)).toMatchObject([
     { filePath: 'takes/orphan.mp4', state: 'failed' },
     { id: 't', state: 'ready' },
   ]);

@@ -6,7 +6,7 @@ import { renderApp } from '../render-app';
 import { enterText, goBack, pressButton, WITHOUT_WORD_JOINERS } from '../steps/interactions';
 import { listStoredScripts, storeSettings } from '../steps/stored-data';
 
-function getKorean(key: TranslationKey): string {
+function translateToKorean(key: TranslationKey): string {
   return translate('ko', key);
 }
 
@@ -14,7 +14,7 @@ async function addKoreanSample(): Promise<FakePhone> {
   const phone = new FakePhone();
   await storeSettings(phone, { language: 'ko' });
   await renderApp(phone);
-  await pressButton(getKorean('scripts.addSample'));
+  await pressButton(translateToKorean('scripts.addSample'));
   return phone;
 }
 
@@ -31,8 +31,8 @@ describe('acceptance check 2: sample script', () => {
   it('lets the user edit the sample', async () => {
     await addKoreanSample();
 
-    await pressButton(getKorean('sample.title'));
-    await enterText(getKorean('editor.bodyLabel'), '오늘은 날씨가 좋네요');
+    await pressButton(translateToKorean('sample.title'));
+    await enterText(translateToKorean('editor.bodyLabel'), '오늘은 날씨가 좋네요');
     await goBack();
 
     expect(screen.getByText('오늘은 날씨가 좋네요', WITHOUT_WORD_JOINERS)).toBeOnTheScreen();
@@ -41,12 +41,14 @@ describe('acceptance check 2: sample script', () => {
   it('lets the user delete the sample', async () => {
     const phone = await addKoreanSample();
 
-    await pressButton(getKorean('sample.title'));
-    await pressButton(getKorean('editor.more'));
-    await pressButton(getKorean('common.delete'));
-    await pressButton(getKorean('common.delete'));
+    await pressButton(translateToKorean('sample.title'));
+    await pressButton(translateToKorean('editor.more'));
+    await pressButton(translateToKorean('common.delete'));
+    await pressButton(translateToKorean('common.delete'));
 
     expect(await listStoredScripts(phone)).toEqual([]);
-    expect(screen.getByRole('button', { name: getKorean('scripts.addSample') })).toBeEnabled();
+    expect(
+      screen.getByRole('button', { name: translateToKorean('scripts.addSample') }),
+    ).toBeEnabled();
   });
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { repeat } from './samples';
+import { repeat } from './repeat';
 import { buildFace, buildSpeech, NO_READINGS, PAUSE, type Step } from './sensors';
 
 function drawRatio(minimum: number, maximum: number): fc.Arbitrary<number> {

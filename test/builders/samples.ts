@@ -19,10 +19,6 @@ const PERFECT_SAMPLE: Sample = {
   lineIndex: 0,
 };
 
-export function repeat<Value>(count: number, value: Value): Value[] {
-  return Array.from({ length: count }, () => value);
-}
-
 /** Returns consecutive samples that are perfect apart from their overrides. */
 export function buildSamples(...runs: Partial<Sample>[][]): Sample[] {
   return runs.flat().map((overrides, index) => ({

@@ -12,7 +12,7 @@ import {
   type Luminance,
 } from '../../src/analysis/types';
 import type { Rectangle } from '../../src/lib/geometry';
-import { repeat } from './samples';
+import { repeat } from './repeat';
 
 type Pose = { centerX?: number; eyeLine?: number; height?: number };
 

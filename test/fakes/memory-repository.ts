@@ -17,7 +17,7 @@ type TakeRecord = {
   highlights: Highlight[];
 };
 
-function copy<Value>(value: Value): Value {
+function cloneValue<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value)) as Value;
 }
 
@@ -70,7 +70,7 @@ export function createMemoryRepository(): Repository {
         .slice(0, limit)
         .map((script) => ({ ...script, bestScore: findBestTake(script.id)?.totalScore ?? null })),
     countScripts: async () => scripts.size,
-    getScript: async (id) => copy(scripts.get(id) ?? null),
+    getScript: async (id) => cloneValue(scripts.get(id) ?? null),
     upsertScript: async (script) => void scripts.set(script.id, pickColumns(SCRIPTS, script)),
     async deleteScript(id) {
       scripts.delete(id);
@@ -121,14 +121,14 @@ export function createMemoryRepository(): Repository {
       if (record === undefined) return;
       assertUnique(highlights?.map(({ rank }) => rank) ?? [], 'highlight rank');
       Object.assign(record.take, pickColumns(TAKES, changes));
-      if (highlights) record.highlights = copy(highlights).sort((a, b) => a.rank - b.rank);
+      if (highlights) record.highlights = cloneValue(highlights).sort((a, b) => a.rank - b.rank);
     },
     async appendAnalysis(takeId, samples, events) {
       if (samples.length + events.length === 0) return;
       const record = records.get(takeId);
       if (record === undefined) throw new Error(`No take has id ${takeId}.`);
-      const allSamples = [...record.samples, ...copy(samples)];
-      const allEvents = [...record.events, ...copy(events)];
+      const allSamples = [...record.samples, ...cloneValue(samples)];
+      const allEvents = [...record.events, ...cloneValue(events)];
       assertUnique(
         allSamples.map(({ tMs }) => tMs),
         'sample tMs',
@@ -140,9 +140,9 @@ export function createMemoryRepository(): Repository {
       record.samples = allSamples.sort((a, b) => a.tMs - b.tMs);
       record.events = allEvents.sort((a, b) => a.tMs - b.tMs || a.role.localeCompare(b.role));
     },
-    listSamples: async (takeId) => copy(records.get(takeId)?.samples ?? []),
-    listCoachingEvents: async (takeId) => copy(records.get(takeId)?.events ?? []),
-    listHighlights: async (takeId) => copy(records.get(takeId)?.highlights ?? []),
+    listSamples: async (takeId) => cloneValue(records.get(takeId)?.samples ?? []),
+    listCoachingEvents: async (takeId) => cloneValue(records.get(takeId)?.events ?? []),
+    listHighlights: async (takeId) => cloneValue(records.get(takeId)?.highlights ?? []),
 
     discardTake: async (id) => void records.delete(id),
     async deleteTakes(ids) {
@@ -152,12 +152,12 @@ export function createMemoryRepository(): Repository {
         records.delete(id);
       }
     },
-    listTombstones: async () => copy([...tombstones.values()]).sort(compareIds),
+    listTombstones: async () => cloneValue([...tombstones.values()]).sort(compareIds),
     deleteTombstone: async (id) => void tombstones.delete(id),
 
-    readSettings: async () => copy(settings),
+    readSettings: async () => cloneValue(settings),
     async writeSettings(nextSettings) {
-      settings = copy(nextSettings);
+      settings = cloneValue(nextSettings);
     },
   };
 }

@@ -327,10 +327,15 @@ describe('Review, play, Retake', () => {
     await pressButton('Retake');
   });
 
-  it('releases the player and reopens the camera with its meter', async () => {
+  it('releases the player', async () => {
     await advanceTime(2000);
 
     expect(FakeVideoPlayer.instances.size).toBe(0);
+  });
+
+  it('reopens the camera with its meter', async () => {
+    await advanceTime(2000);
+
     expect(phone.camera.openSessions.size).toBe(1);
     expect(screen.getByLabelText('Microphone level')).toHaveTextContent(/−8$/);
   });

@@ -172,12 +172,19 @@ describe('starting the camera', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('releases the camera and lets the screen sleep on leaving', async () => {
+  it('releases the camera on leaving', async () => {
     await openCamera(phone);
 
     await goBack();
 
     expect(phone.camera.openSessions.size).toBe(0);
+  });
+
+  it('lets the screen sleep on leaving', async () => {
+    await openCamera(phone);
+
+    await goBack();
+
     expect(phone.keepAwakeCount).toBe(0);
   });
 
@@ -208,7 +215,7 @@ describe('starting the camera', () => {
 });
 
 describe('the set-up check', () => {
-  it('gives a well-framed, silent user a full score and a go-ahead', async () => {
+  it('gives a well-framed, silent user a full score and the ready message', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openCamera(phone);
 

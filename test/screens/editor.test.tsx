@@ -220,7 +220,7 @@ describe('length limits', () => {
     expect(screen.getByText('19,000 / 20,000')).toBeOnTheScreen();
   });
 
-  it('holds the title to 80 characters', async () => {
+  it('limits the title to 80 characters', async () => {
     await openEditor(phone);
 
     await enterText('Title', 'a'.repeat(81));
@@ -277,7 +277,7 @@ describe('statistics and pace', () => {
   it.each([
     ['by dragging', dragSlider],
     ['with a screen reader', adjustSlider],
-  ])('takes over a pace that was changed on the Camera screen %s', async (_name, changeSlider) => {
+  ])('loads a pace that was changed on the Camera screen %s', async (_name, changeSlider) => {
     await openEditor(phone, await storeScript(phone));
     await pressButton('Record');
 

@@ -299,7 +299,7 @@ describe('the chart', () => {
     expect(getPlayer().currentTime).toBe(45);
   });
 
-  it('holds a drag beyond its edge to the length of the take', async () => {
+  it('clamps a drag beyond its edge to the length of the take', async () => {
     await openTake();
 
     await sendChartGesture('chart-drag', [5, 10, 70]);

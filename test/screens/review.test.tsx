@@ -221,7 +221,7 @@ describe('Save to gallery', () => {
     expect(getButton('Saved')).toBeOnTheScreen();
   });
 
-  it('takes no second tap while it is saving', async () => {
+  it('ignores a second tap while it is saving', async () => {
     jest.spyOn(phone.disk.media, 'saveToGallery').mockReturnValue(new Promise(() => {}));
     await openReview(phone, await storeTake(phone));
 

@@ -281,10 +281,15 @@ describe('about', () => {
     }
   });
 
-  it('shows the version and the privacy promise', async () => {
+  it('shows the version', async () => {
     await openSettings();
 
     expect(screen.getByText(appConfig.expo.version)).toBeOnTheScreen();
+  });
+
+  it('shows the privacy statement', async () => {
+    await openSettings();
+
     expect(screen.getByText('Nothing leaves this phone')).toBeOnTheScreen();
   });
 });

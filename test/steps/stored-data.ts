@@ -1,12 +1,15 @@
-import type { CoachingEvent, Sample } from '../../src/analysis/types';
+import { SAMPLE_INTERVAL_MS, type CoachingEvent, type Sample } from '../../src/analysis/types';
 import { DEFAULT_SETTINGS } from '../../src/settings/settings-store';
-import { createPendingTake, type Script, type Settings, type Take } from '../../src/storage/models';
-import { getThumbnailPath, getVideoPath } from '../../src/takes/take-paths';
+import type { Script, Settings, Take } from '../../src/storage/models';
+import { getThumbnailPath } from '../../src/takes/take-paths';
 import { computeTakeResult } from '../../src/takes/take-result';
-import { GOOD_FACE } from '../fakes/fake-camera';
+import { buildEvent, buildSample, buildScript, buildTake } from '../builders/models';
+import { buildSamples } from '../builders/samples';
 import type { FakePhone } from '../fakes/fake-phone';
 
 export const VIDEO_BYTES = 5_000_000;
+/** The duration of a line from `createLine` at 140 wpm. */
+const LINE_MS = 6000;
 
 /** Returns a line of 14 words, which lasts 6 s at 140 wpm. */
 export function createLine(lineNumber: number): string {
@@ -23,40 +26,15 @@ export async function storeSettings(phone: FakePhone, changes: Partial<Settings>
 
 /** By default, ten lines of 14 words at 140 wpm. */
 export async function storeScript(phone: FakePhone, fields: Partial<Script> = {}) {
-  const script: Script = {
-    id: phone.services.createId(),
+  const script = buildScript(phone.services.createId(), {
     title: 'Channel intro',
     body: createBody(10),
-    wpm: 140,
-    isSample: false,
     createdAt: Date.now(),
     updatedAt: Date.now(),
     ...fields,
-  };
+  });
   await phone.repository.upsertScript(script);
   return script;
-}
-
-function createPerfectSample(tMs: number): Sample {
-  const { box, meanLuminance } = GOOD_FACE;
-  return {
-    tMs,
-    framing: 100,
-    lighting: 100,
-    audio: 100,
-    live: 100,
-    faceFound: true,
-    faceX: box.x,
-    faceY: box.y,
-    faceW: box.width,
-    faceH: box.height,
-    meanLuminance,
-    dbfs: -8,
-    voiced: true,
-    noisy: false,
-    prompterRunning: true,
-    lineIndex: Math.floor(tMs / 6000),
-  };
 }
 
 export type TakeFields = Partial<Take> & {
@@ -71,23 +49,21 @@ export async function storeTake(phone: FakePhone, fields: TakeFields = {}) {
   const { getSampleChanges, events = [], ...overrides } = fields;
   const { scriptId = null, durationMs = 60_000 } = overrides;
   const id = phone.services.createId();
-  const samples = Array.from({ length: durationMs / 500 }, (_, index) => ({
-    ...createPerfectSample(index * 500),
-    ...getSampleChanges?.(index * 500),
-  }));
+  const samples = buildSamples(
+    Array.from({ length: durationMs / SAMPLE_INTERVAL_MS }, (_, index) => {
+      const tMs = index * SAMPLE_INTERVAL_MS;
+      return { lineIndex: Math.floor(tMs / LINE_MS), ...getSampleChanges?.(tMs) };
+    }),
+  );
   const script = scriptId === null ? null : await repository.getScript(scriptId);
   const result = computeTakeResult(samples, durationMs, script?.body ?? '');
   const highlights = result.highlights.map((highlight) => ({
     ...highlight,
     thumbPath: getThumbnailPath(id, highlight.rank),
   }));
-  const take: Take = {
-    ...createPendingTake({
-      id,
-      scriptId,
-      filePath: getVideoPath(id, 'mp4'),
-      createdAt: Date.now(),
-    }),
+  const take = buildTake(id, {
+    scriptId,
+    createdAt: Date.now(),
     ...result.scores,
     state: 'ready',
     stopReason: 'user',
@@ -95,7 +71,7 @@ export async function storeTake(phone: FakePhone, fields: TakeFields = {}) {
     durationMs,
     sizeBytes: VIDEO_BYTES,
     ...overrides,
-  };
+  });
 
   disk.writeFile(take.filePath, take.sizeBytes);
   for (const { thumbPath } of [take, ...highlights]) if (thumbPath) disk.writeFile(thumbPath, 1);
@@ -107,17 +83,25 @@ export async function storeTake(phone: FakePhone, fields: TakeFields = {}) {
 
 /** Stores a take that has a video and no scores. */
 export async function storeFailedTake(phone: FakePhone) {
-  const id = phone.services.createId();
-  const filePath = getVideoPath(id, 'mp4');
-  const take: Take = {
-    ...createPendingTake({ id, scriptId: null, filePath, createdAt: Date.now() }),
+  const take = buildTake(phone.services.createId(), {
+    createdAt: Date.now(),
     state: 'failed',
     stopReason: 'user',
     durationMs: 60_000,
     sizeBytes: VIDEO_BYTES,
-  };
-  phone.disk.writeFile(filePath, VIDEO_BYTES);
+  });
+  phone.disk.writeFile(take.filePath, VIDEO_BYTES);
   await phone.repository.createTake(take);
+  return take;
+}
+
+/** Stores a take with 10 s of samples, one event and a 1000-byte video, but no scores. */
+export async function storeUnscoredTake(phone: FakePhone, id: string, fields: Partial<Take> = {}) {
+  const take = buildTake(id, fields);
+  const samples = Array.from({ length: 20 }, (_, index) => buildSample(index * SAMPLE_INTERVAL_MS));
+  await phone.repository.createTake(take);
+  await phone.repository.appendAnalysis(id, samples, [buildEvent(1500)]);
+  phone.disk.writeFile(take.filePath, 1000);
   return take;
 }
 

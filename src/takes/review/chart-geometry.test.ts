@@ -1,15 +1,11 @@
 import * as fc from 'fast-check';
 
-import type { CoachingEvent } from '../../analysis/types';
+import { buildEvent } from '../../../test/builders/models';
 import { createChartScale, createLinePath, createMarkPath, PLOT } from './chart-geometry';
 
 /** The plot is 300 points wide, so each point is 200 ms. */
 const WIDTH = PLOT.left + 300 + PLOT.right;
 const scale = createChartScale(WIDTH, 60_000, 40);
-
-function buildEvent(tMs: number): CoachingEvent {
-  return { tMs, role: 'sound', code: 'clipping', messageKey: 'coaching.clipping' };
-}
 
 test.each([
   [40, 40],
@@ -46,7 +42,6 @@ test('the line holds its last score until the end', () => {
 });
 
 test('marks that would overlap are drawn once', () => {
-  expect(createMarkPath([0, 800, 2000].map(buildEvent), 140, scale)).toBe(
-    'M28.0 140h0.01M38.0 140h0.01',
-  );
+  const events = [0, 800, 2000].map((tMs) => buildEvent(tMs));
+  expect(createMarkPath(events, 140, scale)).toBe('M28.0 140h0.01M38.0 140h0.01');
 });

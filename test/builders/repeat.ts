@@ -1,0 +1,3 @@
+export function repeat<Value>(count: number, value: Value): Value[] {
+  return Array.from({ length: count }, () => value);
+}
