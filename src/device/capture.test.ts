@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import type { CameraSessionConnection } from 'react-native-vision-camera';
 
 import { native } from '../../test/fakes/native';
 import {
@@ -13,17 +14,19 @@ import {
 } from '../../test/fakes/native/vision-camera-outputs';
 import { capture } from './capture';
 
-function getMirrorMode(outputClass) {
-  return native.session.outputs.find(({ output }) => output instanceof outputClass).mirrorMode;
+function getMirrorMode(outputClass: typeof FakePreviewOutput | typeof FakeVideoOutput) {
+  return native.session!.outputs.find(({ output }) => output instanceof outputClass)!.mirrorMode;
 }
 
-function hasFrameOutput({ outputs }) {
+function hasFrameOutput({ outputs }: CameraSessionConnection) {
   return outputs.some(({ output }) => output instanceof FakeFrameOutput);
 }
 
-function isHd({ outputs }) {
-  const video = outputs.find(({ output }) => output instanceof FakeVideoOutput).output;
-  return video.options.targetResolution.width === 720;
+function isHd({ outputs }: CameraSessionConnection) {
+  return outputs.some(
+    ({ output }) =>
+      output instanceof FakeVideoOutput && output.options.targetResolution.width === 720,
+  );
 }
 
 describe('opening', () => {
@@ -47,19 +50,19 @@ describe('opening', () => {
 
   it('records audio with a microphone', async () => {
     await openSession();
-    expect(native.session.findOutput(FakeVideoOutput).options.enableAudio).toBe(true);
+    expect(native.session!.findOutput(FakeVideoOutput)!.options.enableAudio).toBe(true);
   });
 
   it('opens without audio or a meter when the microphone is denied', async () => {
     native.permissions.microphone = 'denied';
     const session = await openSession({ hasMicrophone: false });
-    expect(native.session.findOutput(FakeVideoOutput).options.enableAudio).toBe(false);
+    expect(native.session!.findOutput(FakeVideoOutput)!.options.enableAudio).toBe(false);
     expect(session.hasMeter).toBe(false);
   });
 
   it('sets a bit rate on Android only', async () => {
     await openSession();
-    const { targetBitRate } = native.session.findOutput(FakeVideoOutput).options;
+    const { targetBitRate } = native.session!.findOutput(FakeVideoOutput)!.options;
     expect(targetBitRate).toBe(Platform.select({ ios: undefined, android: 8e6 }));
   });
 
@@ -79,7 +82,7 @@ describe('opening', () => {
     native.supportsConnection = (connection) => !hasFrameOutput(connection);
     const session = await openSession();
     expect(session.hasFrames).toBe(false);
-    expect(native.session.isRunning).toBe(true);
+    expect(native.session!.isRunning).toBe(true);
   });
 });
 
@@ -104,20 +107,23 @@ describe.each([
 });
 
 describe('interruptions', () => {
-  it.each(['emitInterruption', 'emitError'])('calls onInterruption after %s', async (method) => {
-    const onInterruption = jest.fn();
-    await openSession({ onInterruption });
-    native.session[method]();
-    expect(onInterruption).toHaveBeenCalledTimes(1);
-  });
+  it.each(['emitInterruption', 'emitError'] as const)(
+    'calls onInterruption after %s',
+    async (method) => {
+      const onInterruption = jest.fn();
+      await openSession({ onInterruption });
+      native.session![method]();
+      expect(onInterruption).toHaveBeenCalledTimes(1);
+    },
+  );
 
   it('reports none after close', async () => {
     const onInterruption = jest.fn();
     const session = await openSession({ onInterruption });
     const cameraSession = native.session;
     await waitForResult(session.close());
-    cameraSession.emitInterruption();
-    cameraSession.emitError();
+    cameraSession!.emitInterruption();
+    cameraSession!.emitError();
     expect(onInterruption).not.toHaveBeenCalled();
   });
 });
@@ -143,7 +149,7 @@ describe('closing', () => {
     const session = await openSession();
     const cameraSession = native.session;
     await waitForResult(session.close());
-    expect(cameraSession.isDisposed).toBe(true);
+    expect(cameraSession!.isDisposed).toBe(true);
   });
 
   it('releases the rest when the camera fails to stop', async () => {
@@ -161,7 +167,7 @@ describe('retake', () => {
     const previous = await openSession();
     void previous.close();
     const retake = await openSession();
-    expect(native.session.isRunning).toBe(true);
+    expect(native.session!.isRunning).toBe(true);
     expect(retake.hasFrames).toBe(true);
     expect(retake.readAudioLevel()).not.toBeNull();
   });
@@ -174,6 +180,6 @@ describe('retake', () => {
     expect(native.events).toEqual([]);
 
     await waitForResult(Promise.all([previous.close(), retake]));
-    expect(native.session.isRunning).toBe(true);
+    expect(native.session!.isRunning).toBe(true);
   });
 });

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { NewerDatabaseError } from '../storage/migrations';
 import { openRepository } from './database';
@@ -6,15 +6,15 @@ import { openRepository } from './database';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 /** Makes the next open return an empty database of `schemaVersion`. */
-function prepareDatabase(schemaVersion) {
+function prepareDatabase(schemaVersion: number) {
   const database = {
     execAsync: jest.fn(async () => {}),
-    getAllAsync: async (sql) =>
+    getAllAsync: async (sql: string) =>
       sql.includes('user_version') ? [{ user_version: schemaVersion }] : [],
-    withTransactionAsync: (task) => task(),
+    withTransactionAsync: (task: () => Promise<void>) => task(),
     closeAsync: jest.fn(async () => {}),
   };
-  openDatabaseAsync.mockResolvedValueOnce(database);
+  jest.mocked(openDatabaseAsync).mockResolvedValueOnce(database as unknown as SQLiteDatabase);
   return database;
 }
 
@@ -38,7 +38,7 @@ it('closes the connection after a failed migration', async () => {
 });
 
 it('opens on a retry after a failure', async () => {
-  openDatabaseAsync.mockRejectedValueOnce(new Error('unable to open database file'));
+  jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('unable to open database file'));
   await expect(openRepository()).rejects.toThrow();
   prepareDatabase(0);
   const repository = await openRepository();

@@ -12,8 +12,8 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
 }));
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: async (tag) => mockKeepAwakeTags.add(tag),
-  deactivateKeepAwake: async (tag) => mockKeepAwakeTags.delete(tag),
+  activateKeepAwakeAsync: async (tag: string) => mockKeepAwakeTags.add(tag),
+  deactivateKeepAwake: async (tag: string) => mockKeepAwakeTags.delete(tag),
 }));
 jest.mock('expo-sqlite', () => ({}));
 
@@ -47,7 +47,7 @@ it('subscribes to app state changes until the returned function is called', () =
 it('logs a failed haptic instead of rejecting', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const error = new Error('No vibrator.');
-  impactAsync.mockRejectedValue(error);
+  jest.mocked(impactAsync).mockRejectedValue(error);
   services.playHaptic('recordingStarted');
   await jest.advanceTimersByTimeAsync(0);
   expect(warn).toHaveBeenCalledWith(error);

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 
 import { native } from '../../test/fakes/native';
 import { openSession, waitForResult } from '../../test/fakes/native/capture-harness';
-import { emitFrame } from '../../test/fakes/native/vision-camera-frame';
-import { mapUprightToPreview } from '../lib/geometry';
+import { emitFrame, type Scene } from '../../test/fakes/native/vision-camera-frame';
+import { mapUprightToPreview, type Rectangle } from '../lib/geometry';
 
 const VIEW_SIZE = { width: 393, height: 852 };
 
@@ -23,7 +23,7 @@ async function openPreview() {
 }
 
 /** Emits `scene` and returns what `onFrame` received for it. */
-function measureScene(scene) {
+function measureScene(scene: Partial<Scene>) {
   onFrame.mockClear();
   emitFrame(scene);
   jest.runOnlyPendingTimers();
@@ -31,7 +31,7 @@ function measureScene(scene) {
   return onFrame.mock.calls[0][0];
 }
 
-function matchBox(box, digitCount = 6) {
+function matchBox(box: Rectangle, digitCount = 6) {
   const entries = Object.entries(box);
   return Object.fromEntries(
     entries.map(([key, value]) => [key, expect.closeTo(value, digitCount)]),
@@ -119,7 +119,7 @@ describe('the face box', () => {
 });
 
 describe('the luminance', () => {
-  it.each(['up', 'left', 'down', 'right'])(
+  it.each(['up', 'left', 'down', 'right'] as const)(
     "is the face's with orientation %s",
     async (orientation) => {
       await openPreview();
@@ -137,7 +137,10 @@ describe('the luminance', () => {
 
   it('treats 235 as clipped white in video range', async () => {
     await openPreview();
-    const scene = { pixelFormat: 'yuv-420-8-bit-video', faces: [{ ...FACE, luma: 235 }] };
+    const scene: Partial<Scene> = {
+      pixelFormat: 'yuv-420-8-bit-video',
+      faces: [{ ...FACE, luma: 235 }],
+    };
     expect(measureScene(scene)).toMatchObject({ meanLuminance: 1, clippedRatio: 1 });
   });
 });

@@ -2,7 +2,7 @@ import { native } from '../../test/fakes/native';
 import { CACHE_PATH, DOCUMENT_PATH } from '../../test/fakes/native/expo-file-system';
 import { files } from './files';
 
-function addFile(absolutePath, size = 5) {
+function addFile(absolutePath: string, size = 5) {
   native.files.set(absolutePath, { size, lastModified: 1_700_000_000_000 });
 }
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { arbitraryBox } from '../../test/builders/arbitrary-box';
-import { FakeFrame } from '../../test/fakes/native/vision-camera-frame';
-import { mapUprightToPreview } from '../lib/geometry';
+import { DEFAULT_SCENE, FakeFrame } from '../../test/fakes/native/vision-camera-frame';
+import { mapUprightToPreview, type Rectangle, type Size } from '../lib/geometry';
 import {
   getPortraitSize,
   mapAnalyzedToRecorded,
@@ -17,18 +17,18 @@ const arbitrarySize = fc.record({
   height: fc.integer({ min: 200, max: 4000 }),
 });
 
-function expectBoxesToMatch(actual, expected) {
-  for (const key of ['x', 'y', 'width', 'height'])
-    expect(actual[key]).toBeCloseTo(expected[key], 8);
+function expectBoxesToMatch(actual: Rectangle | null, expected: Rectangle) {
+  for (const key of ['x', 'y', 'width', 'height'] as const)
+    expect(actual?.[key]).toBeCloseTo(expected[key], 8);
 }
 
 /** Returns the normalized bounds of the face's pixels. */
-function findFacePixels(frame) {
+function findFacePixels(frame: FakeFrame) {
   const [plane] = frame.getPlanes();
   const indexes = [...new Uint8Array(plane.getPixelBuffer()).entries()]
     .filter(([, luma]) => luma === FACE_LUMA)
     .map(([index]) => index);
-  const [first, last] = [indexes[0], indexes.at(-1)];
+  const [first, last] = [indexes[0], indexes[indexes.length - 1]];
   const [left, top] = [first % plane.bytesPerRow, Math.floor(first / plane.bytesPerRow)];
   const [right, bottom] = [last % plane.bytesPerRow, Math.floor(last / plane.bytesPerRow)];
   return {
@@ -40,7 +40,7 @@ function findFacePixels(frame) {
 }
 
 describe('mapUprightToBuffer', () => {
-  it.each(['up', 'left', 'down', 'right'])(
+  it.each(['up', 'left', 'down', 'right'] as const)(
     'matches a pixel array rotated for %s',
     (orientation) => {
       const size = { width: 24, height: 40 };
@@ -53,7 +53,10 @@ describe('mapUprightToBuffer', () => {
       });
       fc.assert(
         fc.property(faces, fc.nat(16), (face, rowPadding) => {
-          const frame = new FakeFrame({ timeMs: 0, size, faces: [face], rowPadding }, orientation);
+          const frame = new FakeFrame(
+            { ...DEFAULT_SCENE, size, faces: [face], rowPadding },
+            orientation,
+          );
           const box = {
             x: face.x / size.width,
             y: face.y / size.height,
@@ -89,7 +92,8 @@ describe('mapAnalyzedToRecorded', () => {
   });
 
   it("keeps a box's shape in pixels", () => {
-    const getShape = (box, size) => (box.width * size.width) / (box.height * size.height);
+    const getShape = (box: Rectangle, size: Size) =>
+      (box.width * size.width) / (box.height * size.height);
     fc.assert(
       fc.property(arbitraryBox, arbitrarySize, arbitrarySize, (box, analyzed, recorded) => {
         const mapped = mapAnalyzedToRecorded(box, analyzed, recorded);

@@ -30,7 +30,7 @@ describe('createThumbnail', () => {
   it('replaces an existing file', async () => {
     native.files.set(`${DOCUMENT_PATH}/${THUMBNAIL_PATH}`, { size: 1, lastModified: 0 });
     await media.createThumbnail(VIDEO_PATH, 0, THUMBNAIL_PATH);
-    expect(files.getInfo(THUMBNAIL_PATH).sizeBytes).toBe(THUMBNAIL_BYTES);
+    expect(files.getInfo(THUMBNAIL_PATH)!.sizeBytes).toBe(THUMBNAIL_BYTES);
   });
 
   it('rejects for a missing video', async () => {

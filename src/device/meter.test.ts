@@ -2,12 +2,13 @@ import { Platform } from 'react-native';
 
 import { native } from '../../test/fakes/native';
 import { openSession, waitForResult } from '../../test/fakes/native/capture-harness';
+import type { CaptureSession } from '../services/capture';
 
-function readLevels(session, count) {
+function readLevels(session: CaptureSession, count: number) {
   return Array.from({ length: count }, () => session.readAudioLevel());
 }
 
-function setApiLevel(apiLevel) {
+function setApiLevel(apiLevel: number) {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
 }
 
@@ -32,7 +33,7 @@ describe('readings', () => {
   it('passes -160 dBFS on to the analyzer', async () => {
     const session = await openSession();
     native.microphoneLevel = { peakDbfs: -160, rmsDbfs: -160 };
-    expect(session.readAudioLevel().peakDbfs).toBe(-160);
+    expect(session.readAudioLevel()!.peakDbfs).toBe(-160);
   });
 
   it('returns null once a level has been frozen for 2 s', async () => {
@@ -45,7 +46,7 @@ describe('readings', () => {
     const session = await openSession();
     readLevels(session, 25);
     native.microphoneLevel = { peakDbfs: -9, rmsDbfs: -20 };
-    expect(session.readAudioLevel().peakDbfs).toBe(-9);
+    expect(session.readAudioLevel()!.peakDbfs).toBe(-9);
   });
 
   it('does not treat sustained clipping as a frozen level', async () => {
@@ -61,7 +62,7 @@ describe('readings', () => {
   });
 });
 
-describe.each(['throws', 'isRefused'])('when the recorder %s', (meterStart) => {
+describe.each(['throws', 'isRefused'] as const)('when the recorder %s', (meterStart) => {
   beforeEach(() => {
     jest.spyOn(console, 'warn').mockImplementation();
     native.meterStart = meterStart;
@@ -70,7 +71,7 @@ describe.each(['throws', 'isRefused'])('when the recorder %s', (meterStart) => {
   it('runs the camera without a meter', async () => {
     const session = await openSession();
     expect(session.hasMeter).toBe(false);
-    expect(native.session.isRunning).toBe(true);
+    expect(native.session!.isRunning).toBe(true);
   });
 
   it('leaves no recorder or scratch file', async () => {
@@ -120,7 +121,7 @@ if (Platform.OS === 'android') {
 
     it("uses the video's audio source", async () => {
       await openSession();
-      expect([...native.audioRecorders][0].options.audioSource).toBe('camcorder');
+      expect([...native.audioRecorders][0].options).toHaveProperty('audioSource', 'camcorder');
     });
 
     it('leaves the speakerphone off', async () => {

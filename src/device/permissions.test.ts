@@ -3,19 +3,19 @@ import { Platform } from 'react-native';
 import { native } from '../../test/fakes/native';
 import { permissions } from './permissions';
 
-describe.each(['camera', 'microphone'])('%s', (name) => {
+describe.each(['camera', 'microphone'] as const)('%s', (name) => {
   it.each([
     ['not-determined', 'undetermined'],
     ['authorized', 'granted'],
     ['denied', 'denied'],
     ['restricted', 'denied'],
-  ])('reports %s as %s', (nativeStatus, expectedStatus) => {
+  ] as const)('reports %s as %s', (nativeStatus, expectedStatus) => {
     native.permissions[name] = nativeStatus;
     expect(permissions.getStatus(name)).toBe(expectedStatus);
   });
 
   it('requests this permission alone', async () => {
-    const undetermined = { camera: 'not-determined', microphone: 'not-determined' };
+    const undetermined = { camera: 'not-determined', microphone: 'not-determined' } as const;
     native.permissions = { ...undetermined };
     await permissions.request(name);
     expect(native.permissions).toEqual({ ...undetermined, [name]: 'authorized' });

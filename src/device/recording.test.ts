@@ -2,10 +2,15 @@ import { native } from '../../test/fakes/native';
 import { openSession, waitForResult } from '../../test/fakes/native/capture-harness';
 import { DOCUMENT_PATH } from '../../test/fakes/native/expo-file-system';
 import { FINALIZE_DELAY_MS } from '../../test/fakes/native/vision-camera-recorder';
+import type { RecordingOptions } from '../services/capture';
 import { files } from './files';
 import { FINISH_TIMEOUT_MS, START_TIMEOUT_MS } from './recording';
 
-const OPTIONS = { path: 'takes/a.mov', maxDurationMs: 1_800_000, maxFileBytes: 320e6 };
+const OPTIONS: RecordingOptions = {
+  path: 'takes/a.mov',
+  maxDurationMs: 1_800_000,
+  maxFileBytes: 320e6,
+};
 
 async function startRecording(options = OPTIONS) {
   const session = await openSession();
@@ -25,7 +30,7 @@ async function startHangingRecording() {
 describe('starting', () => {
   it('passes a decoded absolute path, seconds and bytes to the recorder', async () => {
     await startRecording();
-    expect(native.recorder.settings).toEqual({
+    expect(native.recorder!.settings).toEqual({
       filePath: `${DOCUMENT_PATH}/takes/a.mov`,
       maxDuration: 1800,
       maxFileSize: 320e6,
@@ -34,13 +39,13 @@ describe('starting', () => {
 
   it('sets no size limit when free space is unknown', async () => {
     await startRecording({ ...OPTIONS, maxFileBytes: null });
-    expect(native.recorder.settings.maxFileSize).toBeUndefined();
+    expect(native.recorder!.settings.maxFileSize).toBeUndefined();
   });
 
   it('keeps recording past the start timeout', async () => {
     await startRecording();
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
-    expect(native.recorder.isRecording).toBe(true);
+    expect(native.recorder!.isRecording).toBe(true);
   });
 
   it("rejects with the recorder's error", async () => {
@@ -57,7 +62,7 @@ describe('starting', () => {
 
   it('rejects at once when the recording ends before its start event', async () => {
     const onRejected = await startHangingRecording();
-    native.recorder.emitFinish();
+    native.recorder!.emitFinish();
     await jest.advanceTimersByTimeAsync(0);
     expect(onRejected).toHaveBeenCalledTimes(1);
   });
@@ -65,9 +70,9 @@ describe('starting', () => {
   it('stops a recording that starts after the timeout', async () => {
     await startHangingRecording();
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS + 1000);
-    native.recorder.emitStart();
+    native.recorder!.emitStart();
     await jest.advanceTimersByTimeAsync(1000);
-    expect(native.recorder.isRecording).toBe(false);
+    expect(native.recorder!.isRecording).toBe(false);
   });
 });
 
@@ -87,9 +92,9 @@ describe('finishing', () => {
     ['max-duration-reached', 'durationLimit'],
     ['max-file-size-reached', 'sizeLimit'],
     ['stopped', 'stopped'],
-  ])('reports %s as %s', async (nativeReason, reason) => {
+  ] as const)('reports %s as %s', async (nativeReason, reason) => {
     const recording = await startRecording();
-    native.recorder.emitFinish(nativeReason);
+    native.recorder!.emitFinish(nativeReason);
     expect(await recording.finished).toEqual({ reason });
   });
 
@@ -98,7 +103,7 @@ describe('finishing', () => {
     const recording = await startRecording();
     recording.stop();
     expect(await waitForResult(recording.finished)).toEqual({ reason: 'error' });
-    expect(files.getInfo(OPTIONS.path).sizeBytes).toBeGreaterThan(0);
+    expect(files.getInfo(OPTIONS.path)!.sizeBytes).toBeGreaterThan(0);
   });
 
   it('reports an error at the timeout when no callback follows the stop', async () => {
@@ -113,22 +118,22 @@ describe('finishing', () => {
     const recording = await startRecording();
     recording.stop();
     recording.stop();
-    expect(native.recorder.stopCallCount).toBe(1);
+    expect(native.recorder!.stopCallCount).toBe(1);
   });
 
   it('does not stop a recorder that has already finished', async () => {
     const recording = await startRecording();
-    native.recorder.emitFinish('max-duration-reached');
+    native.recorder!.emitFinish('max-duration-reached');
     recording.stop();
-    expect(native.recorder.stopCallCount).toBe(0);
+    expect(native.recorder!.stopCallCount).toBe(0);
   });
 
   it('reports the limit when a stop races it and is rejected', async () => {
     const recording = await startRecording();
-    native.recorder.isRecording = false;
+    native.recorder!.isRecording = false;
     recording.stop();
     await jest.advanceTimersByTimeAsync(100);
-    native.recorder.emitFinish('max-file-size-reached');
+    native.recorder!.emitFinish('max-file-size-reached');
     expect(await recording.finished).toEqual({ reason: 'sizeLimit' });
   });
 

@@ -22,7 +22,7 @@ describe('dates', () => {
     ['ja', /^15:07$/],
     ['zh-Hans', /^15:07$/],
     ['zh-Hant', /^下午3:07$/],
-  ])('formats the time of day in %s', (language, expected) => {
+  ] as const)('formats the time of day in %s', (language, expected) => {
     expect(formatTimeOfDay(language, TWO_DAYS_AGO)).toMatch(expected);
   });
 
@@ -32,7 +32,7 @@ describe('dates', () => {
     ['ja', '3月8日'],
     ['zh-Hans', '3月8日'],
     ['zh-Hant', '3月8日'],
-  ])('omits the current year in %s', (language, expected) => {
+  ] as const)('omits the current year in %s', (language, expected) => {
     expect(formatDate(language, TWO_DAYS_AGO, NOW)).toBe(expected);
   });
 
@@ -42,7 +42,7 @@ describe('dates', () => {
     ['ja', '2026年12月31日'],
     ['zh-Hans', '2026年12月31日'],
     ['zh-Hant', '2026年12月31日'],
-  ])('includes another year in %s', (language, expected) => {
+  ] as const)('includes another year in %s', (language, expected) => {
     expect(formatDate(language, LAST_YEAR, NOW)).toBe(expected);
   });
 
@@ -52,7 +52,7 @@ describe('dates', () => {
     ['ja', ['今日', '昨日', '3月8日']],
     ['zh-Hans', ['今天', '昨天', '3月8日']],
     ['zh-Hant', ['今天', '昨天', '3月8日']],
-  ])('names only today and yesterday in %s', (language, expected) => {
+  ] as const)('names only today and yesterday in %s', (language, expected) => {
     const times = [NOW, YESTERDAY, TWO_DAYS_AGO];
     expect(times.map((time) => formatDay(language, time, NOW))).toEqual(expected);
   });
@@ -67,7 +67,7 @@ describe('dates', () => {
     ['ja', ['今日編集', '昨日編集', '3月8日に編集']],
     ['zh-Hans', ['今天编辑', '昨天编辑', '3月8日编辑']],
     ['zh-Hant', ['今天編輯', '昨天編輯', '3月8日編輯']],
-  ])('formats the edit date in %s', (language, expected) => {
+  ] as const)('formats the edit date in %s', (language, expected) => {
     const times = [NOW, YESTERDAY, TWO_DAYS_AGO];
     expect(times.map((time) => formatEditDate(language, time, NOW))).toEqual(expected);
   });
@@ -105,7 +105,7 @@ describe('lengths of time', () => {
     ['ja', '90秒'],
     ['zh-Hans', '90 秒'],
     ['zh-Hant', '90 秒'],
-  ])('uses seconds up to 90 s in %s', (language, expected) => {
+  ] as const)('uses seconds up to 90 s in %s', (language, expected) => {
     expect(formatSeconds(language, 90)).toBe(expected);
   });
 
@@ -115,7 +115,7 @@ describe('lengths of time', () => {
     ['ja', '1分31秒'],
     ['zh-Hans', '1 分 31 秒'],
     ['zh-Hant', '1 分 31 秒'],
-  ])('uses minutes and seconds above 90 s in %s', (language, expected) => {
+  ] as const)('uses minutes and seconds above 90 s in %s', (language, expected) => {
     expect(formatSeconds(language, 91)).toBe(expected);
   });
 });

@@ -1,6 +1,10 @@
 import { selectLanguage } from './languages';
 
-function createLocale(languageCode, languageScriptCode = null, languageRegionCode = null) {
+function createLocale(
+  languageCode: string | null,
+  languageScriptCode: string | null = null,
+  languageRegionCode: string | null = null,
+) {
   return { languageCode, languageScriptCode, languageRegionCode };
 }
 

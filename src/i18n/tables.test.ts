@@ -18,19 +18,19 @@ const PLACEHOLDER = /%\{\w+\}/g;
 const ALLOWED_LATIN_WORDS = ['Takelumi', 'MB', 'dB', 'OK', 'App'];
 
 /** Returns the `[dotted key, message]` entries of a nested table. */
-function listEntries(table, prefix = '') {
+function listEntries(table: object, prefix = ''): string[][] {
   return Object.entries(table).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : listEntries(value, `${prefix}${key}.`),
   );
 }
 
-function listKeys(table) {
+function listKeys(table: object) {
   return listEntries(table)
     .map(([key]) => key)
     .sort();
 }
 
-function getPlaceholdersByKey(table) {
+function getPlaceholdersByKey(table: object) {
   return Object.fromEntries(
     listEntries(table)
       .filter(([key]) => !key.endsWith('.one'))
@@ -38,7 +38,7 @@ function getPlaceholdersByKey(table) {
   );
 }
 
-function listEnglishEntries(table) {
+function listEnglishEntries(table: object) {
   return listEntries(table).filter(([, message]) => {
     const latinWords = message.replace(PLACEHOLDER, '').match(/[A-Za-z]+/g) ?? [];
     return latinWords.some((word) => !ALLOWED_LATIN_WORDS.includes(word));

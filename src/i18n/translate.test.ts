@@ -17,7 +17,7 @@ describe('plurals', () => {
     ['ja', '行'],
     ['zh-Hans', ' 行'],
     ['zh-Hant', ' 行'],
-  ])('uses one form for every count in %s', (language, unit) => {
+  ] as const)('uses one form for every count in %s', (language, unit) => {
     const counts = [0, 1, 2, 21];
     expect(counts.map((count) => translate(language, 'scripts.lineCount', { count }))).toEqual(
       counts.map((count) => `${count}${unit}`),

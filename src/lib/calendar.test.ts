@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { countDaysBetween, getStartOfDay } from './calendar';
 
 /** Returns a local time in 2027. `day` may overflow into later months. */
-function getLocalTime(day, hour = 0, minute = 0) {
+function getLocalTime(day: number, hour = 0, minute = 0) {
   return new Date(2027, 0, day, hour, minute).getTime();
 }
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { formatDuration, formatTimestamp } from './format-time';
 
-function parseSeconds(timestamp) {
+function parseSeconds(timestamp: string) {
   return timestamp.split(':').reduce((total, field) => total * 60 + Number(field), 0);
 }
 

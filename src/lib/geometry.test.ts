@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { arbitraryBox } from '../../test/builders/arbitrary-box';
-import { findLargestBox, getCoverRectangle, mapUprightToPreview } from './geometry';
+import { findLargestBox, getCoverRectangle, mapUprightToPreview, type Rectangle } from './geometry';
 
 const FRAME = { width: 900, height: 1600 };
 
@@ -36,10 +36,10 @@ test('a box at the left of the frame is at the right of the cropped preview', ()
 
 describe('findLargestBox', () => {
   it('returns a box with the largest area', () => {
-    const getArea = (box) => box.width * box.height;
+    const getArea = (box: Rectangle) => box.width * box.height;
     fc.assert(
       fc.property(fc.array(arbitraryBox, { minLength: 1 }), (candidates) => {
-        expect(getArea(findLargestBox(candidates))).toBe(Math.max(...candidates.map(getArea)));
+        expect(getArea(findLargestBox(candidates)!)).toBe(Math.max(...candidates.map(getArea)));
       }),
     );
   });

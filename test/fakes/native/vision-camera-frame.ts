@@ -14,7 +14,7 @@ export type Scene = {
   pixelFormat: Library.PixelFormat;
 };
 
-const DEFAULT_SCENE: Scene = {
+export const DEFAULT_SCENE: Scene = {
   timeMs: 0,
   size: { width: 90, height: 160 },
   faces: [],
