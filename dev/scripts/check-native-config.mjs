@@ -5,7 +5,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins', 'src/i18n/native'];
 const LANGUAGES = ['en', 'ko', 'ja', 'zh-Hans', 'zh-Hant'];
@@ -91,7 +91,7 @@ before(() => {
 after(() => fs.rmSync(projectDirectory, { recursive: true }));
 
 describe('Android', () => {
-  it('has the expected release permissions, without INTERNET', () => {
+  test('has the expected release permissions, without INTERNET', () => {
     const libraries = readPackageFiles('android', ['android/src/main'], /AndroidManifest\.xml$/);
     assert.deepEqual(
       mergePermissions([...libraries, readManifest('main'), readManifest('release')]),
@@ -99,19 +99,19 @@ describe('Android', () => {
     );
   });
 
-  it('keeps INTERNET in debug builds, for Metro', () => {
+  test('keeps INTERNET in debug builds, for Metro', () => {
     assert(mergePermissions([readManifest('main'), readManifest('debug')]).includes('INTERNET'));
   });
 
-  it('asks for storage access only up to Android 12', () => {
+  test('asks for storage access only up to Android 12', () => {
     assert.match(readManifest('main'), /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
   });
 
-  it('has backup off', () => {
+  test('has backup off', () => {
     assert.match(readManifest('main'), /android:allowBackup="false"/);
   });
 
-  it('excludes its files from device transfer', () => {
+  test('excludes its files from device transfer', () => {
     assert.match(readManifest('main'), /dataExtractionRules="@xml\/data_extraction_rules"/);
     assert.match(
       readProjectFile('android/app/src/main/res/xml/data_extraction_rules.xml'),
@@ -119,15 +119,15 @@ describe('Android', () => {
     );
   });
 
-  it('declares no service for background audio', () => {
+  test('declares no service for background audio', () => {
     assert.doesNotMatch(readManifest('main'), /<service/);
   });
 
-  it('links the face detector', () => {
+  test('links the face detector', () => {
     assert(listLinkedPackages('android').includes(FACE_DETECTOR));
   });
 
-  it('has the minimum API level of the face detector', () => {
+  test('has the minimum API level of the face detector', () => {
     assert.match(readProjectFile('android/gradle.properties'), /^android\.minSdkVersion=26$/m);
   });
 });
@@ -135,48 +135,48 @@ describe('Android', () => {
 describe('iOS', () => {
   const readInfoPlist = () => readProjectFile('ios/Takelumi/Info.plist');
 
-  it('asks for the camera, the microphone and add-only photo access', () => {
+  test('asks for the camera, the microphone and add-only photo access', () => {
     assert.deepEqual(listUsageKeys(readInfoPlist()), IOS_USAGE_KEYS);
   });
 
   for (const language of LANGUAGES) {
-    it(`has the permission texts in ${language}`, () => {
+    test(`has the permission texts in ${language}`, () => {
       const text = readProjectFile(`ios/Takelumi/Supporting/${language}.lproj/InfoPlist.strings`);
       assert.deepEqual(listUsageKeys(text), IOS_USAGE_KEYS);
     });
   }
 
-  it('has no background mode', () => {
+  test('has no background mode', () => {
     assert.doesNotMatch(readInfoPlist(), /UIBackgroundModes/);
   });
 
-  it('supports upright portrait only, which the camera outputs assume', () => {
+  test('supports upright portrait only, which the camera outputs assume', () => {
     assert.deepEqual(readInfoPlist().match(/UIInterfaceOrientation\w+/g), [
       'UIInterfaceOrientationPortrait',
     ]);
   });
 
-  it('excludes the document directory from backup', () => {
+  test('excludes the document directory from backup', () => {
     assert.match(
       readProjectFile('ios/Takelumi/AppDelegate.swift'),
       /URL\.documentsDirectory.*isExcludedFromBackup = true.*setResourceValues/s,
     );
   });
 
-  it('links VisionCamera and no ML Kit', () => {
+  test('links VisionCamera and no ML Kit', () => {
     const podspecs = readPackageFiles('ios', ['.', 'ios', 'apple'], /\.podspec$/).join('\n');
     assert(podspecs.includes('"VisionCamera"'), 'No linked podspec is named VisionCamera.');
     assert(!podspecs.includes('MLKit'), 'A linked podspec depends on ML Kit.');
   });
 
-  it('builds expo-audio from its patched source', () => {
+  test('builds expo-audio from its patched source', () => {
     assert(runAutolinking('resolve', 'apple').configuration.buildFromSource.includes('expo-audio'));
   });
 });
 
 describe('patches', () => {
   for (const name of ['expo-audio', 'react-native-vision-camera']) {
-    it(`has patched ${name}`, () => {
+    test(`has patched ${name}`, () => {
       const { version } = JSON.parse(fs.readFileSync(`node_modules/${name}/package.json`, 'utf8'));
       const gitArguments = ['apply', '--reverse', '--check', `patches/${name}+${version}.patch`];
       assert.doesNotThrow(() => execFileSync('git', gitArguments, { stdio: 'pipe' }));

@@ -30,12 +30,12 @@ function isHd({ outputs }: CameraSessionConnection) {
 }
 
 describe('opening', () => {
-  it('starts the meter before it configures the camera', async () => {
+  test('starts the meter before it configures the camera', async () => {
     await openSession();
     expect(native.events).toEqual(['meter started', 'camera configured', 'camera started']);
   });
 
-  it('has frames, a meter and a portrait Full HD frame on a capable phone', async () => {
+  test('has frames, a meter and a portrait Full HD frame on a capable phone', async () => {
     expect(await openSession()).toMatchObject({
       hasFrames: true,
       hasMeter: true,
@@ -43,34 +43,34 @@ describe('opening', () => {
     });
   });
 
-  it('mirrors the preview and not the video', async () => {
+  test('mirrors the preview and not the video', async () => {
     await openSession();
     expect([FakePreviewOutput, FakeVideoOutput].map(getMirrorMode)).toEqual(['auto', 'off']);
   });
 
-  it('records audio with a microphone', async () => {
+  test('records audio with a microphone', async () => {
     await openSession();
     expect(native.session!.findOutput(FakeVideoOutput)!.options.enableAudio).toBe(true);
   });
 
-  it('opens without audio or a meter when the microphone is denied', async () => {
+  test('opens without audio or a meter when the microphone is denied', async () => {
     native.permissions.microphone = 'denied';
     const session = await openSession({ hasMicrophone: false });
     expect(native.session!.findOutput(FakeVideoOutput)!.options.enableAudio).toBe(false);
     expect(session.hasMeter).toBe(false);
   });
 
-  it('sets a bit rate on Android only', async () => {
+  test('sets a bit rate on Android only', async () => {
     await openSession();
     const { targetBitRate } = native.session!.findOutput(FakeVideoOutput)!.options;
     expect(targetBitRate).toBe(Platform.select({ ios: undefined, android: 8e6 }));
   });
 
-  it('names the container that the platform writes', () => {
+  test('names the container that the platform writes', () => {
     expect(capture.videoExtension).toBe(Platform.select({ ios: 'mov', android: 'mp4' }));
   });
 
-  it('keeps frames at HD when the camera rejects Full HD', async () => {
+  test('keeps frames at HD when the camera rejects Full HD', async () => {
     native.supportsConnection = isHd;
     expect(await openSession()).toMatchObject({
       hasFrames: true,
@@ -78,7 +78,7 @@ describe('opening', () => {
     });
   });
 
-  it('runs without frames when the camera rejects the frame output', async () => {
+  test('runs without frames when the camera rejects the frame output', async () => {
     native.supportsConnection = (connection) => !hasFrameOutput(connection);
     const session = await openSession();
     expect(session.hasFrames).toBe(false);
@@ -90,14 +90,14 @@ describe.each([
   ['every configuration is rejected', { supportsConnection: () => false }],
   ['the start resolves after an error event', { failsCameraStart: true }],
 ])('when %s', (_name, conditions) => {
-  it('rejects and holds neither the camera nor the microphone', async () => {
+  test('rejects and holds neither the camera nor the microphone', async () => {
     Object.assign(native, conditions);
     await expect(openSession()).rejects.toThrow();
     expect(native.session).toBeNull();
     expect(native.audioRecorders.size).toBe(0);
   });
 
-  it('opens with frames on a retry', async () => {
+  test('opens with frames on a retry', async () => {
     const original = { ...native };
     Object.assign(native, conditions);
     await expect(openSession()).rejects.toThrow();
@@ -107,7 +107,7 @@ describe.each([
 });
 
 describe('interruptions', () => {
-  it.each(['emitInterruption', 'emitError'] as const)(
+  test.each(['emitInterruption', 'emitError'] as const)(
     'calls onInterruption after %s',
     async (method) => {
       const onInterruption = jest.fn();
@@ -117,7 +117,7 @@ describe('interruptions', () => {
     },
   );
 
-  it('reports none after close', async () => {
+  test('reports none after close', async () => {
     const onInterruption = jest.fn();
     const session = await openSession({ onInterruption });
     const cameraSession = native.session;
@@ -131,28 +131,28 @@ describe('interruptions', () => {
 describe('closing', () => {
   const CLOSE_EVENTS = ['camera stopped', 'camera detached', 'meter stopped'];
 
-  it('releases the camera before the meter', async () => {
+  test('releases the camera before the meter', async () => {
     const session = await openSession();
     native.events = [];
     await waitForResult(session.close());
     expect(native.events).toEqual(CLOSE_EVENTS);
   });
 
-  it('releases once when called twice', async () => {
+  test('releases once when called twice', async () => {
     const session = await openSession();
     native.events = [];
     await waitForResult(Promise.all([session.close(), session.close()]));
     expect(native.events).toEqual(CLOSE_EVENTS);
   });
 
-  it('disposes the native session', async () => {
+  test('disposes the native session', async () => {
     const session = await openSession();
     const cameraSession = native.session;
     await waitForResult(session.close());
     expect(cameraSession!.isDisposed).toBe(true);
   });
 
-  it('releases the rest when the camera fails to stop', async () => {
+  test('releases the rest when the camera fails to stop', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const session = await openSession();
     native.failsCameraStop = true;
@@ -163,7 +163,7 @@ describe('closing', () => {
 });
 
 describe('retake', () => {
-  it('keeps the camera and the meter when it opens during the previous teardown', async () => {
+  test('keeps the camera and the meter when it opens during the previous teardown', async () => {
     const previous = await openSession();
     void previous.close();
     const retake = await openSession();
@@ -172,7 +172,7 @@ describe('retake', () => {
     expect(retake.readAudioLevel()).not.toBeNull();
   });
 
-  it('leaves the previous session alone until it closes', async () => {
+  test('leaves the previous session alone until it closes', async () => {
     const previous = await openSession();
     native.events = [];
     const retake = requestSession();

@@ -18,26 +18,26 @@ function prepareDatabase(schemaVersion: number) {
   return database;
 }
 
-it('keeps the connection of a working database open', async () => {
+test('keeps the connection of a working database open', async () => {
   const database = prepareDatabase(0);
   await openRepository();
   expect(database.closeAsync).not.toHaveBeenCalled();
 });
 
-it('rejects a newer database without writing to it', async () => {
+test('rejects a newer database without writing to it', async () => {
   const database = prepareDatabase(999);
   await expect(openRepository()).rejects.toThrow(NewerDatabaseError);
   expect(database.execAsync).not.toHaveBeenCalled();
 });
 
-it('closes the connection after a failed migration', async () => {
+test('closes the connection after a failed migration', async () => {
   const database = prepareDatabase(0);
   database.execAsync.mockRejectedValue(new Error('disk I/O error'));
   await expect(openRepository()).rejects.toThrow('disk I/O error');
   expect(database.closeAsync).toHaveBeenCalledTimes(1);
 });
 
-it('opens on a retry after a failure', async () => {
+test('opens on a retry after a failure', async () => {
   jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('unable to open database file'));
   await expect(openRepository()).rejects.toThrow();
   prepareDatabase(0);

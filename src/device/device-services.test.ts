@@ -19,7 +19,7 @@ jest.mock('expo-sqlite', () => ({}));
 
 const services = createDeviceServices();
 
-it('keeps the screen awake until the last caller releases it', () => {
+test('keeps the screen awake until the last caller releases it', () => {
   const releaseFirst = services.keepScreenAwake();
   const releaseSecond = services.keepScreenAwake();
   releaseFirst();
@@ -28,14 +28,14 @@ it('keeps the screen awake until the last caller releases it', () => {
   expect(mockKeepAwakeTags.size).toBe(0);
 });
 
-it('has a clock that ignores changes to the wall clock', () => {
+test('has a clock that ignores changes to the wall clock', () => {
   const startMs = services.getMonotonicMs();
   jest.advanceTimersByTime(500);
   jest.setSystemTime(Date.now() - 3_600_000);
   expect(services.getMonotonicMs() - startMs).toBe(500);
 });
 
-it('subscribes to app state changes until the returned function is called', () => {
+test('subscribes to app state changes until the returned function is called', () => {
   const [listener, remove] = [jest.fn(), jest.fn()];
   jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove });
   const unsubscribe = services.addAppStateListener(listener);
@@ -44,7 +44,7 @@ it('subscribes to app state changes until the returned function is called', () =
   expect(remove).toHaveBeenCalledTimes(1);
 });
 
-it('logs a failed haptic instead of rejecting', async () => {
+test('logs a failed haptic instead of rejecting', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const error = new Error('No vibrator.');
   jest.mocked(impactAsync).mockRejectedValue(error);

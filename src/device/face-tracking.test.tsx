@@ -39,20 +39,20 @@ function matchBox(box: Rectangle, digitCount = 6) {
 }
 
 describe('sampling', () => {
-  it('measures one frame in 500 ms of a 30 fps stream', async () => {
+  test('measures one frame in 500 ms of a 30 fps stream', async () => {
     await openPreview();
     for (let index = 0; index < 90; index++) emitFrame({ timeMs: 7_000_010 + (index * 1000) / 30 });
     jest.runOnlyPendingTimers();
     expect(onFrame).toHaveBeenCalledTimes(6);
   });
 
-  it('disposes measured and skipped frames', async () => {
+  test('disposes measured and skipped frames', async () => {
     await openPreview();
     const frames = [0, 33].map((timeMs) => emitFrame({ timeMs, faces: [FACE] }));
     expect(frames.map((frame) => frame.isValid)).toEqual([false, false]);
   });
 
-  it('drops a sample that arrives after close', async () => {
+  test('drops a sample that arrives after close', async () => {
     const session = await openPreview();
     native.sampleDelayMs = 500;
     emitFrame({ faces: [FACE] });
@@ -60,7 +60,7 @@ describe('sampling', () => {
     expect(onFrame).not.toHaveBeenCalled();
   });
 
-  it("sends a retake's frames to the retake alone", async () => {
+  test("sends a retake's frames to the retake alone", async () => {
     const onPreviousFrame = jest.fn();
     const previous = await openSession({ onFrame: onPreviousFrame });
     await waitForResult(previous.close());
@@ -71,35 +71,35 @@ describe('sampling', () => {
 });
 
 describe('the face box', () => {
-  it('is null without a face', async () => {
+  test('is null without a face', async () => {
     await openPreview();
     expect(measureScene({ faces: [] })).toBeNull();
   });
 
-  it('is null in the sample after the face leaves', async () => {
+  test('is null in the sample after the face leaves', async () => {
     await openPreview();
     measureScene({ timeMs: 0, faces: [FACE] });
     expect(measureScene({ timeMs: 500, faces: [] })).toBeNull();
   });
 
-  it('is normalized, upright and unmirrored', async () => {
+  test('is normalized, upright and unmirrored', async () => {
     await openPreview();
     expect(measureScene({ faces: [FACE] }).box).toEqual(matchBox(FACE_BOX));
   });
 
-  it('belongs to the largest face', async () => {
+  test('belongs to the largest face', async () => {
     await openPreview();
     const smallFace = { x: 60, y: 100, width: 20, height: 20, luma: 50 };
     const faces = [smallFace, FACE, { ...smallFace, y: 10 }];
     expect(measureScene({ faces }).box).toEqual(matchBox(FACE_BOX));
   });
 
-  it('is found for a face of 11% of the width', async () => {
+  test('is found for a face of 11% of the width', async () => {
     await openPreview();
     expect(measureScene({ faces: [{ ...FACE, width: 10, height: 12 }] })).not.toBeNull();
   });
 
-  it('lands on an off-center face in a rotated 640 x 480 buffer with padded rows', async () => {
+  test('lands on an off-center face in a rotated 640 x 480 buffer with padded rows', async () => {
     native.videoResolution = { width: 640, height: 480 };
     const session = await openPreview();
     const face = measureScene({
@@ -119,7 +119,7 @@ describe('the face box', () => {
 });
 
 describe('the luminance', () => {
-  it.each(['up', 'left', 'down', 'right'] as const)(
+  test.each(['up', 'left', 'down', 'right'] as const)(
     "is the face's with orientation %s",
     async (orientation) => {
       await openPreview();
@@ -127,7 +127,7 @@ describe('the luminance', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['top left', { x: -10, y: -15 }],
     ['bottom right', { x: 75, y: 140 }],
   ])('covers the visible part of a face that overlaps the %s corner', async (_name, position) => {
@@ -135,7 +135,7 @@ describe('the luminance', () => {
     expect(measureScene({ faces: [{ ...FACE, ...position }] }).meanLuminance).toBeCloseTo(0.6, 6);
   });
 
-  it('treats 235 as clipped white in video range', async () => {
+  test('treats 235 as clipped white in video range', async () => {
     await openPreview();
     const scene: Partial<Scene> = {
       pixelFormat: 'yuv-420-8-bit-video',
@@ -147,12 +147,12 @@ describe('the luminance', () => {
 
 if (Platform.OS === 'ios') {
   describe('on iOS', () => {
-    it('reports no face before the preview is mounted', async () => {
+    test('reports no face before the preview is mounted', async () => {
       await openSession({ onFrame });
       expect(measureScene({ faces: [FACE] })).toBeNull();
     });
 
-    it('reports no face while the preview layer cannot convert it', async () => {
+    test('reports no face while the preview layer cannot convert it', async () => {
       await openPreview();
       native.isPreviewConnected = false;
       expect(measureScene({ faces: [FACE] })).toBeNull();
@@ -162,14 +162,14 @@ if (Platform.OS === 'ios') {
 
 if (Platform.OS === 'android') {
   describe('on Android', () => {
-    it('disposes the frame when detection throws', async () => {
+    test('disposes the frame when detection throws', async () => {
       jest.spyOn(console, 'error').mockImplementation();
       await openPreview();
       native.failsFaceDetection = true;
       expect(emitFrame({ faces: [FACE] }).isValid).toBe(false);
     });
 
-    it('maps a face in a 4:3 frame to the 16:9 video', async () => {
+    test('maps a face in a 4:3 frame to the 16:9 video', async () => {
       await openPreview();
       // The video shows the middle 90 of these 120 columns.
       const scene = { size: { width: 120, height: 160 }, faces: [{ ...FACE, x: FACE.x + 15 }] };

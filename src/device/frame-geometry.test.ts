@@ -40,7 +40,7 @@ function findFacePixels(frame: FakeFrame) {
 }
 
 describe('mapUprightToBuffer', () => {
-  it.each(['up', 'left', 'down', 'right'] as const)(
+  test.each(['up', 'left', 'down', 'right'] as const)(
     'matches a pixel array rotated for %s',
     (orientation) => {
       const size = { width: 24, height: 40 };
@@ -71,7 +71,7 @@ describe('mapUprightToBuffer', () => {
 });
 
 describe('mapPreviewToUpright', () => {
-  it('inverts mapUprightToPreview', () => {
+  test('inverts mapUprightToPreview', () => {
     fc.assert(
       fc.property(arbitraryBox, arbitrarySize, arbitrarySize, (box, frame, view) => {
         const previewBox = mapUprightToPreview(box, frame, view);
@@ -82,7 +82,7 @@ describe('mapPreviewToUpright', () => {
 });
 
 describe('mapAnalyzedToRecorded', () => {
-  it('keeps a box when the aspect ratios are equal', () => {
+  test('keeps a box when the aspect ratios are equal', () => {
     fc.assert(
       fc.property(arbitraryBox, arbitrarySize, (box, size) => {
         const doubleSize = { width: size.width * 2, height: size.height * 2 };
@@ -91,7 +91,7 @@ describe('mapAnalyzedToRecorded', () => {
     );
   });
 
-  it("keeps a box's shape in pixels", () => {
+  test("keeps a box's shape in pixels", () => {
     const getShape = (box: Rectangle, size: Size) =>
       (box.width * size.width) / (box.height * size.height);
     fc.assert(
@@ -103,7 +103,7 @@ describe('mapAnalyzedToRecorded', () => {
     );
   });
 
-  it.each([0, 0.9])('returns null for a box at x = %d, in the cropped margin', (x) => {
+  test.each([0, 0.9])('returns null for a box at x = %d, in the cropped margin', (x) => {
     const box = { x, y: 0.3, width: 0.1, height: 0.1 };
     const [analyzed, recorded] = [
       { width: 480, height: 640 },
@@ -113,7 +113,7 @@ describe('mapAnalyzedToRecorded', () => {
   });
 });
 
-it.each([
+test.each([
   [1920, 1080],
   [1080, 1920],
 ])('getPortraitSize makes %i x %i upright', (width, height) => {

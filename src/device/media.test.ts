@@ -16,50 +16,50 @@ beforeEach(() => {
 });
 
 describe('createThumbnail', () => {
-  it('moves the image from the cache to a new directory', async () => {
+  test('moves the image from the cache to a new directory', async () => {
     await media.createThumbnail(VIDEO_PATH, 1500, THUMBNAIL_PATH);
     const expectedPaths = [VIDEO_PATH, THUMBNAIL_PATH].map((path) => `${DOCUMENT_PATH}/${path}`);
     expect([...native.files.keys()]).toEqual(expectedPaths);
   });
 
-  it('requests the frame in milliseconds', async () => {
+  test('requests the frame in milliseconds', async () => {
     await media.createThumbnail(VIDEO_PATH, 1500, THUMBNAIL_PATH);
     expect(native.thumbnailTimesMs).toEqual([1500]);
   });
 
-  it('replaces an existing file', async () => {
+  test('replaces an existing file', async () => {
     native.files.set(`${DOCUMENT_PATH}/${THUMBNAIL_PATH}`, { size: 1, lastModified: 0 });
     await media.createThumbnail(VIDEO_PATH, 0, THUMBNAIL_PATH);
     expect(files.getInfo(THUMBNAIL_PATH)!.sizeBytes).toBe(THUMBNAIL_BYTES);
   });
 
-  it('rejects for a missing video', async () => {
+  test('rejects for a missing video', async () => {
     await expect(media.createThumbnail('takes/b.mp4', 0, THUMBNAIL_PATH)).rejects.toThrow();
   });
 });
 
 describe('saveToGallery', () => {
-  it('copies the video to the gallery', async () => {
+  test('copies the video to the gallery', async () => {
     expect(await media.saveToGallery(VIDEO_PATH)).toBe('saved');
     expect(native.galleryUris).toEqual([files.getUri(VIDEO_PATH)]);
   });
 
-  it('asks for add-only access', async () => {
+  test('asks for add-only access', async () => {
     await media.saveToGallery(VIDEO_PATH);
     expect(native.galleryAccess).toBe('addOnly');
   });
 
-  it('reports a refusal', async () => {
+  test('reports a refusal', async () => {
     native.grantsPrompts = false;
     expect(await media.saveToGallery(VIDEO_PATH)).toBe('denied');
   });
 
-  it('rejects when the copy fails', async () => {
+  test('rejects when the copy fails', async () => {
     await expect(media.saveToGallery('takes/b.mp4')).rejects.toThrow();
   });
 });
 
-it('shares a video by its file URI', async () => {
+test('shares a video by its file URI', async () => {
   await media.shareVideo(VIDEO_PATH);
   expect(shareAsync).toHaveBeenCalledWith(files.getUri(VIDEO_PATH), { mimeType: 'video/mp4' });
 });

@@ -13,14 +13,14 @@ function setApiLevel(apiLevel: number) {
 }
 
 describe('readings', () => {
-  it('measures the RMS on iOS and estimates it from the peak on Android', async () => {
+  test('measures the RMS on iOS and estimates it from the peak on Android', async () => {
     const session = await openSession();
     native.microphoneLevel = { peakDbfs: -6, rmsDbfs: -24 };
     const rmsDbfs = Platform.select({ ios: -24, android: -17 });
     expect(session.readAudioLevel()).toEqual({ peakDbfs: -6, rmsDbfs });
   });
 
-  it.each([
+  test.each([
     ['missing', null],
     ['not a number', { peakDbfs: NaN, rmsDbfs: NaN }],
     ['infinite', { peakDbfs: -Infinity, rmsDbfs: -Infinity }],
@@ -30,32 +30,32 @@ describe('readings', () => {
     expect(session.readAudioLevel()).toBeNull();
   });
 
-  it('passes -160 dBFS on to the analyzer', async () => {
+  test('passes -160 dBFS on to the analyzer', async () => {
     const session = await openSession();
     native.microphoneLevel = { peakDbfs: -160, rmsDbfs: -160 };
     expect(session.readAudioLevel()!.peakDbfs).toBe(-160);
   });
 
-  it('returns null once a level has been frozen for 2 s', async () => {
+  test('returns null once a level has been frozen for 2 s', async () => {
     const levels = readLevels(await openSession(), 25);
     expect(levels.indexOf(null)).toBe(20);
     expect(levels.at(-1)).toBeNull();
   });
 
-  it('recovers when a frozen level changes', async () => {
+  test('recovers when a frozen level changes', async () => {
     const session = await openSession();
     readLevels(session, 25);
     native.microphoneLevel = { peakDbfs: -9, rmsDbfs: -20 };
     expect(session.readAudioLevel()!.peakDbfs).toBe(-9);
   });
 
-  it('does not treat sustained clipping as a frozen level', async () => {
+  test('does not treat sustained clipping as a frozen level', async () => {
     const session = await openSession();
     native.microphoneLevel = { peakDbfs: 0, rmsDbfs: -3 };
     expect(readLevels(session, 25)).not.toContain(null);
   });
 
-  it('returns null after close', async () => {
+  test('returns null after close', async () => {
     const session = await openSession();
     await waitForResult(session.close());
     expect(session.readAudioLevel()).toBeNull();
@@ -68,19 +68,19 @@ describe.each(['throws', 'isRefused'] as const)('when the recorder %s', (meterSt
     native.meterStart = meterStart;
   });
 
-  it('runs the camera without a meter', async () => {
+  test('runs the camera without a meter', async () => {
     const session = await openSession();
     expect(session.hasMeter).toBe(false);
     expect(native.session!.isRunning).toBe(true);
   });
 
-  it('leaves no recorder or scratch file', async () => {
+  test('leaves no recorder or scratch file', async () => {
     await openSession();
     expect([native.audioRecorders.size, native.files.size]).toEqual([0, 0]);
   });
 });
 
-it('deletes the scratch file and releases the recorder on close', async () => {
+test('deletes the scratch file and releases the recorder on close', async () => {
   const session = await openSession();
   expect([native.audioRecorders.size, native.files.size]).toEqual([1, 1]);
   await waitForResult(session.close());
@@ -89,19 +89,19 @@ it('deletes the scratch file and releases the recorder on close', async () => {
 
 if (Platform.OS === 'ios') {
   describe('on iOS', () => {
-    it("starts after a released player's late change of the audio category", async () => {
+    test("starts after a released player's late change of the audio category", async () => {
       setTimeout(() => (native.audioCategory = 'playback'), 70);
       const session = await openSession();
       expect(session.readAudioLevel()).not.toBeNull();
     });
 
-    it('returns null when the system has stopped the recorder', async () => {
+    test('returns null when the system has stopped the recorder', async () => {
       const session = await openSession();
       native.audioCategory = 'playback';
       expect(session.readAudioLevel()).toBeNull();
     });
 
-    it('restores the playback category on close', async () => {
+    test('restores the playback category on close', async () => {
       const session = await openSession();
       await waitForResult(session.close());
       expect(native.audioCategory).toBe('playback');
@@ -111,7 +111,7 @@ if (Platform.OS === 'ios') {
 
 if (Platform.OS === 'android') {
   describe('on Android', () => {
-    it.each([
+    test.each([
       [28, false],
       [29, true],
     ])('at API level %i, hasMeter is %s', async (apiLevel, hasMeter) => {
@@ -119,12 +119,12 @@ if (Platform.OS === 'android') {
       expect((await openSession()).hasMeter).toBe(hasMeter);
     });
 
-    it("uses the video's audio source", async () => {
+    test("uses the video's audio source", async () => {
       await openSession();
       expect([...native.audioRecorders][0].options).toHaveProperty('audioSource', 'camcorder');
     });
 
-    it('leaves the speakerphone off', async () => {
+    test('leaves the speakerphone off', async () => {
       const session = await openSession();
       await waitForResult(session.close());
       expect(native.isSpeakerphoneOn).toBe(false);

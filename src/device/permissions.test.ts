@@ -4,7 +4,7 @@ import { native } from '../../test/fakes/native';
 import { permissions } from './permissions';
 
 describe.each(['camera', 'microphone'] as const)('%s', (name) => {
-  it.each([
+  test.each([
     ['not-determined', 'undetermined'],
     ['authorized', 'granted'],
     ['denied', 'denied'],
@@ -14,14 +14,14 @@ describe.each(['camera', 'microphone'] as const)('%s', (name) => {
     expect(permissions.getStatus(name)).toBe(expectedStatus);
   });
 
-  it('requests this permission alone', async () => {
+  test('requests this permission alone', async () => {
     const undetermined = { camera: 'not-determined', microphone: 'not-determined' } as const;
     native.permissions = { ...undetermined };
     await permissions.request(name);
     expect(native.permissions).toEqual({ ...undetermined, [name]: 'authorized' });
   });
 
-  it('is denied after a first refusal on iOS, and undetermined on Android', async () => {
+  test('is denied after a first refusal on iOS, and undetermined on Android', async () => {
     native.grantsPrompts = false;
     await permissions.request(name);
     const expectedStatus = Platform.select({ ios: 'denied', android: 'undetermined' });

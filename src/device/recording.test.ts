@@ -28,7 +28,7 @@ async function startHangingRecording() {
 }
 
 describe('starting', () => {
-  it('passes a decoded absolute path, seconds and bytes to the recorder', async () => {
+  test('passes a decoded absolute path, seconds and bytes to the recorder', async () => {
     await startRecording();
     expect(native.recorder!.settings).toEqual({
       filePath: `${DOCUMENT_PATH}/takes/a.mov`,
@@ -37,37 +37,37 @@ describe('starting', () => {
     });
   });
 
-  it('sets no size limit when free space is unknown', async () => {
+  test('sets no size limit when free space is unknown', async () => {
     await startRecording({ ...OPTIONS, maxFileBytes: null });
     expect(native.recorder!.settings.maxFileSize).toBeUndefined();
   });
 
-  it('keeps recording past the start timeout', async () => {
+  test('keeps recording past the start timeout', async () => {
     await startRecording();
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
     expect(native.recorder!.isRecording).toBe(true);
   });
 
-  it("rejects with the recorder's error", async () => {
+  test("rejects with the recorder's error", async () => {
     native.recorderStart = 'fails';
     await expect(startRecording()).rejects.toThrow('No valid data.');
   });
 
-  it('rejects at the timeout when the start never settles', async () => {
+  test('rejects at the timeout when the start never settles', async () => {
     const onRejected = await startHangingRecording();
     expect(onRejected).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS);
     expect(onRejected).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects at once when the recording ends before its start event', async () => {
+  test('rejects at once when the recording ends before its start event', async () => {
     const onRejected = await startHangingRecording();
     native.recorder!.emitFinish();
     await jest.advanceTimersByTimeAsync(0);
     expect(onRejected).toHaveBeenCalledTimes(1);
   });
 
-  it('stops a recording that starts after the timeout', async () => {
+  test('stops a recording that starts after the timeout', async () => {
     await startHangingRecording();
     await jest.advanceTimersByTimeAsync(START_TIMEOUT_MS + 1000);
     native.recorder!.emitStart();
@@ -77,7 +77,7 @@ describe('starting', () => {
 });
 
 describe('finishing', () => {
-  it('waits for the file to be final, not for the stop call', async () => {
+  test('waits for the file to be final, not for the stop call', async () => {
     const recording = await startRecording();
     const onFinished = jest.fn();
     void recording.finished.then(onFinished);
@@ -88,7 +88,7 @@ describe('finishing', () => {
     expect(onFinished).toHaveBeenCalledWith({ reason: 'stopped' });
   });
 
-  it.each([
+  test.each([
     ['max-duration-reached', 'durationLimit'],
     ['max-file-size-reached', 'sizeLimit'],
     ['stopped', 'stopped'],
@@ -98,7 +98,7 @@ describe('finishing', () => {
     expect(await recording.finished).toEqual({ reason });
   });
 
-  it('keeps the file when the recorder reports an error after a stop', async () => {
+  test('keeps the file when the recorder reports an error after a stop', async () => {
     native.recorderStop = 'reportsError';
     const recording = await startRecording();
     recording.stop();
@@ -106,7 +106,7 @@ describe('finishing', () => {
     expect(files.getInfo(OPTIONS.path)!.sizeBytes).toBeGreaterThan(0);
   });
 
-  it('reports an error at the timeout when no callback follows the stop', async () => {
+  test('reports an error at the timeout when no callback follows the stop', async () => {
     native.recorderStop = 'hangs';
     const recording = await startRecording();
     recording.stop();
@@ -114,21 +114,21 @@ describe('finishing', () => {
     expect(await recording.finished).toEqual({ reason: 'error' });
   });
 
-  it('stops the recorder once when stop is called twice', async () => {
+  test('stops the recorder once when stop is called twice', async () => {
     const recording = await startRecording();
     recording.stop();
     recording.stop();
     expect(native.recorder!.stopCallCount).toBe(1);
   });
 
-  it('does not stop a recorder that has already finished', async () => {
+  test('does not stop a recorder that has already finished', async () => {
     const recording = await startRecording();
     native.recorder!.emitFinish('max-duration-reached');
     recording.stop();
     expect(native.recorder!.stopCallCount).toBe(0);
   });
 
-  it('reports the limit when a stop races it and is rejected', async () => {
+  test('reports the limit when a stop races it and is rejected', async () => {
     const recording = await startRecording();
     native.recorder!.isRecording = false;
     recording.stop();
@@ -137,7 +137,7 @@ describe('finishing', () => {
     expect(await recording.finished).toEqual({ reason: 'sizeLimit' });
   });
 
-  it('leaves no timer running', async () => {
+  test('leaves no timer running', async () => {
     const recording = await startRecording();
     recording.stop();
     await waitForResult(recording.finished);

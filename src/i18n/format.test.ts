@@ -16,7 +16,7 @@ const LAST_YEAR = new Date(2026, 11, 31, 12).getTime();
 
 describe('dates', () => {
   // The space before "PM" and the Korean day period differ between ICU versions.
-  it.each([
+  test.each([
     ['en', /^3:07\sPM$/],
     ['ko', /^(오후|PM) 3:07$/],
     ['ja', /^15:07$/],
@@ -26,7 +26,7 @@ describe('dates', () => {
     expect(formatTimeOfDay(language, TWO_DAYS_AGO)).toMatch(expected);
   });
 
-  it.each([
+  test.each([
     ['en', 'Mar 8'],
     ['ko', '3월 8일'],
     ['ja', '3月8日'],
@@ -36,7 +36,7 @@ describe('dates', () => {
     expect(formatDate(language, TWO_DAYS_AGO, NOW)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['en', 'Dec 31, 2026'],
     ['ko', '2026년 12월 31일'],
     ['ja', '2026年12月31日'],
@@ -46,7 +46,7 @@ describe('dates', () => {
     expect(formatDate(language, LAST_YEAR, NOW)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['en', ['Today', 'Yesterday', 'Mar 8']],
     ['ko', ['오늘', '어제', '3월 8일']],
     ['ja', ['今日', '昨日', '3月8日']],
@@ -57,11 +57,11 @@ describe('dates', () => {
     expect(times.map((time) => formatDay(language, time, NOW))).toEqual(expected);
   });
 
-  it('shows the date of a day after now', () => {
+  test('shows the date of a day after now', () => {
     expect(formatDay('en', NOW, YESTERDAY)).toBe('Mar 10');
   });
 
-  it.each([
+  test.each([
     ['en', ['Edited today', 'Edited yesterday', 'Edited Mar 8']],
     ['ko', ['오늘 수정', '어제 수정', '3월 8일 수정']],
     ['ja', ['今日編集', '昨日編集', '3月8日に編集']],
@@ -74,11 +74,11 @@ describe('dates', () => {
 });
 
 describe('numbers and sizes', () => {
-  it.each(LANGUAGES)('groups thousands and keeps one decimal in %s', (language) => {
+  test.each(LANGUAGES)('groups thousands and keeps one decimal in %s', (language) => {
     expect(formatNumber(language, 20_000.26)).toBe('20,000.3');
   });
 
-  it.each([
+  test.each([
     [0, '0 MB'],
     [1, '1 MB'],
     [1_000_000, '1 MB'],
@@ -89,17 +89,17 @@ describe('numbers and sizes', () => {
     expect(formatSize('en', sizeBytes)).toBe(expected);
   });
 
-  it.each(LANGUAGES)('writes the size unit in Latin letters in %s', (language) => {
+  test.each(LANGUAGES)('writes the size unit in Latin letters in %s', (language) => {
     expect(formatSize(language, 1_500_000_000)).toBe('1.5 GB');
   });
 });
 
 describe('lengths of time', () => {
-  it('rounds a fraction of a second up', () => {
+  test('rounds a fraction of a second up', () => {
     expect(formatSeconds('en', 0.5)).toBe('1 second');
   });
 
-  it.each([
+  test.each([
     ['en', '90 seconds'],
     ['ko', '90초'],
     ['ja', '90秒'],
@@ -109,7 +109,7 @@ describe('lengths of time', () => {
     expect(formatSeconds(language, 90)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['en', '1 min 31 s'],
     ['ko', '1분 31초'],
     ['ja', '1分31秒'],

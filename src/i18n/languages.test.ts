@@ -8,36 +8,39 @@ function createLocale(
   return { languageCode, languageScriptCode, languageRegionCode };
 }
 
-it.each(['en', 'ko', 'ja'])('selects %s in any region', (languageCode) => {
+test.each(['en', 'ko', 'ja'])('selects %s in any region', (languageCode) => {
   expect(selectLanguage([createLocale(languageCode, null, 'TW')])).toBe(languageCode);
 });
 
-it.each(['TW', 'HK', 'MO'])('selects Traditional Chinese for zh-%s without a script', (region) => {
-  expect(selectLanguage([createLocale('zh', null, region)])).toBe('zh-Hant');
-});
+test.each(['TW', 'HK', 'MO'])(
+  'selects Traditional Chinese for zh-%s without a script',
+  (region) => {
+    expect(selectLanguage([createLocale('zh', null, region)])).toBe('zh-Hant');
+  },
+);
 
-it.each(['CN', 'SG', null])(
+test.each(['CN', 'SG', null])(
   'selects Simplified Chinese for region %s without a script',
   (region) => {
     expect(selectLanguage([createLocale('zh', null, region)])).toBe('zh-Hans');
   },
 );
 
-it.each([
+test.each([
   ['Hans', 'HK'],
   ['Hant', 'CN'],
 ])('prefers the script to the region in zh-%s-%s', (script, region) => {
   expect(selectLanguage([createLocale('zh', script, region)])).toBe(`zh-${script}`);
 });
 
-it('selects the first supported locale after an unsupported one', () => {
+test('selects the first supported locale after an unsupported one', () => {
   expect(selectLanguage([createLocale('fr'), createLocale('ja'), createLocale('ko')])).toBe('ja');
 });
 
-it('falls back to English when no locale is supported', () => {
+test('falls back to English when no locale is supported', () => {
   expect(selectLanguage([createLocale('fr'), createLocale(null)])).toBe('en');
 });
 
-it('falls back to English when there are no locales', () => {
+test('falls back to English when there are no locales', () => {
   expect(selectLanguage([])).toBe('en');
 });

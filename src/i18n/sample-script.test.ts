@@ -8,13 +8,13 @@ describe.each(LANGUAGES)('the %s sample script', (language) => {
   const body = translate(language, 'sample.body');
   const { lines, wordCount } = parseScript(body);
 
-  it('is estimated at 45 to 60 s at the default pace', () => {
+  test('is estimated at 45 to 60 s at the default pace', () => {
     const durationMs = estimateDurationMs(wordCount, DEFAULT_WPM);
     expect(durationMs).toBeGreaterThanOrEqual(45_000);
     expect(durationMs).toBeLessThanOrEqual(60_000);
   });
 
-  it('runs for 45 to 60 s on the prompter at the default pace', () => {
+  test('runs for 45 to 60 s on the prompter at the default pace', () => {
     const durationMs = lines.reduce(
       (totalMs, line) => totalMs + getLineDurationMs(line.wordCount, DEFAULT_WPM),
       0,
@@ -23,11 +23,11 @@ describe.each(LANGUAGES)('the %s sample script', (language) => {
     expect(durationMs).toBeLessThanOrEqual(60_000);
   });
 
-  it('has at most 14 word equivalents in a line', () => {
+  test('has at most 14 word equivalents in a line', () => {
     expect(lines.filter((line) => line.wordCount > 14)).toEqual([]);
   });
 
-  it('has one or two stage directions', () => {
+  test('has one or two stage directions', () => {
     expect([1, 2]).toContain(body.match(STAGE_DIRECTION)?.length);
   });
 });

@@ -45,11 +45,11 @@ function listEnglishEntries(table: object) {
   });
 }
 
-it.each(LANGUAGES)('has no empty message in %s', (language) => {
+test.each(LANGUAGES)('has no empty message in %s', (language) => {
   expect(listEntries(TABLES[language]).filter(([, message]) => message.trim() === '')).toEqual([]);
 });
 
-it.each(Object.entries(TABLES.en.coaching))(
+test.each(Object.entries(TABLES.en.coaching))(
   'keeps the English coaching message %s to five words',
   (_code, message) => {
     expect(message.split(' ').length).toBeLessThanOrEqual(5);
@@ -59,27 +59,27 @@ it.each(Object.entries(TABLES.en.coaching))(
 describe.each(CJK_LANGUAGES)('%s', (language) => {
   const table = TABLES[language];
 
-  it('has exactly the English keys, without singular forms', () => {
+  test('has exactly the English keys, without singular forms', () => {
     expect(listKeys(table)).toEqual(listKeys(TABLES.en).filter((key) => !key.endsWith('.one')));
   });
 
-  it('has exactly the English placeholders in each message', () => {
+  test('has exactly the English placeholders in each message', () => {
     expect(getPlaceholdersByKey(table)).toEqual(getPlaceholdersByKey(TABLES.en));
   });
 
-  it('leaves no message in English', () => {
+  test('leaves no message in English', () => {
     expect(listEnglishEntries(table)).toEqual([]);
   });
 
-  it('has exactly the English keys in its native table', () => {
+  test('has exactly the English keys in its native table', () => {
     expect(listKeys(NATIVE_TABLES[language])).toEqual(listKeys(nativeEn));
   });
 
-  it('leaves no permission text in English', () => {
+  test('leaves no permission text in English', () => {
     expect(listEnglishEntries(NATIVE_TABLES[language])).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['camera.chips.', 4],
     ['categories.', 4],
     ['coaching.', 12],

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { translate } from './translate';
 
 describe('plurals', () => {
-  it.each([
+  test.each([
     [0, '0 scripts'],
     [1, '1 script'],
     [2, '2 scripts'],
@@ -12,7 +12,7 @@ describe('plurals', () => {
     expect(translate('en', 'scripts.count', { count })).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['ko', '줄'],
     ['ja', '行'],
     ['zh-Hans', ' 行'],
@@ -24,7 +24,7 @@ describe('plurals', () => {
     );
   });
 
-  it('ignores a count when the message has no plural forms', () => {
+  test('ignores a count when the message has no plural forms', () => {
     expect(translate('en', 'evidence.tooFar', { count: 1, amount: '1 second' })).toBe(
       'Too far away for 1 second',
     );
@@ -32,23 +32,23 @@ describe('plurals', () => {
 });
 
 describe('interpolation', () => {
-  it('fills each placeholder by name when a language reorders them', () => {
+  test('fills each placeholder by name when a language reorders them', () => {
     const values = { high: 92, highTime: '0:10', low: 41, lowTime: '0:35' };
     expect(translate('ja', 'review.chartSummary', values)).toBe(
       'スコアの推移。最高は0:10の92点、最低は0:35の41点。',
     );
   });
 
-  it.each(['%{count}', '%{title}', '$&', '$1', '$$', '{{x}}'])('keeps %s as text', (title) => {
+  test.each(['%{count}', '%{title}', '$&', '$1', '$$', '{{x}}'])('keeps %s as text', (title) => {
     expect(translate('en', 'scripts.deleteTitle', { title, count: 3 })).toBe(`Delete “${title}”?`);
   });
 
-  it('does not fill a placeholder that arrives inside another value', () => {
+  test('does not fill a placeholder that arrives inside another value', () => {
     const values = { time: '%{message}', role: 'Sound', message: 'Speak up' };
     expect(translate('en', 'review.note', values)).toBe('%{message}, Sound: Speak up');
   });
 
-  it('inserts any text unchanged', () => {
+  test('inserts any text unchanged', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (text) => {
         expect(translate('ja', 'common.quotation', { text })).toBe(`「${text}」`);

@@ -7,27 +7,27 @@ function getLocalTime(day: number, hour = 0, minute = 0) {
   return new Date(2027, 0, day, hour, minute).getTime();
 }
 
-it('returns local midnight for the last millisecond of a day', () => {
+test('returns local midnight for the last millisecond of a day', () => {
   expect(getStartOfDay(getLocalTime(11) - 1)).toBe(getLocalTime(10));
 });
 
-it('returns local midnight unchanged', () => {
+test('returns local midnight unchanged', () => {
   expect(getStartOfDay(getLocalTime(10))).toBe(getLocalTime(10));
 });
 
-it('counts no days within one calendar day', () => {
+test('counts no days within one calendar day', () => {
   expect(countDaysBetween(getLocalTime(10), getLocalTime(10, 23, 59))).toBe(0);
 });
 
-it('counts one day for two minutes across midnight', () => {
+test('counts one day for two minutes across midnight', () => {
   expect(countDaysBetween(getLocalTime(10, 23, 59), getLocalTime(11, 0, 1))).toBe(1);
 });
 
-it('returns a negative count when the arguments are reversed', () => {
+test('returns a negative count when the arguments are reversed', () => {
   expect(countDaysBetween(getLocalTime(12), getLocalTime(10))).toBe(-2);
 });
 
-it('counts the calendar days between any dates, whatever their hours', () => {
+test('counts the calendar days between any dates, whatever their hours', () => {
   const day = fc.integer({ min: 1, max: 1000 });
   const hour = fc.integer({ min: 0, max: 23 });
   fc.assert(

@@ -7,7 +7,7 @@ function parseSeconds(timestamp: string) {
 }
 
 describe('formatTimestamp', () => {
-  it.each([
+  test.each([
     [0, '0:00'],
     [5_000, '0:05'],
     [60_000, '1:00'],
@@ -18,11 +18,11 @@ describe('formatTimestamp', () => {
     expect(formatTimestamp(timeMs)).toBe(expected);
   });
 
-  it('clamps a negative time to zero', () => {
+  test('clamps a negative time to zero', () => {
     expect(formatTimestamp(-1_500)).toBe('0:00');
   });
 
-  it('rounds any time down to a whole second', () => {
+  test('rounds any time down to a whole second', () => {
     fc.assert(
       fc.property(fc.nat(36_000_000), (timeMs) => {
         expect(parseSeconds(formatTimestamp(timeMs))).toBe(Math.floor(timeMs / 1000));
@@ -32,7 +32,7 @@ describe('formatTimestamp', () => {
 });
 
 describe('formatDuration', () => {
-  it.each([
+  test.each([
     [499, '0:00'],
     [500, '0:01'],
     [59_500, '1:00'],

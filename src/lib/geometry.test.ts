@@ -35,7 +35,7 @@ test('a box at the left of the frame is at the right of the cropped preview', ()
 });
 
 describe('findLargestBox', () => {
-  it('returns a box with the largest area', () => {
+  test('returns a box with the largest area', () => {
     const getArea = (box: Rectangle) => box.width * box.height;
     fc.assert(
       fc.property(fc.array(arbitraryBox, { minLength: 1 }), (candidates) => {
@@ -44,7 +44,7 @@ describe('findLargestBox', () => {
     );
   });
 
-  it('returns null for no boxes', () => {
+  test('returns null for no boxes', () => {
     expect(findLargestBox([])).toBeNull();
   });
 });

@@ -25,7 +25,7 @@ async function recordTake(options: Parameters<typeof visitCamera>[1]) {
   return (await listStoredTakes(phone))[0]!;
 }
 
-it('coaches before the take and stores none of it', async () => {
+test('coaches before the take and stores none of it', async () => {
   const goodFace = phone.camera.face;
   phone.camera.face = null;
   const { pressRecord, getState } = await visitCamera(phone);
@@ -38,7 +38,7 @@ it('coaches before the take and stores none of it', async () => {
   expect(await phone.repository.listCoachingEvents(getState().takeId!)).toEqual([]);
 });
 
-it('keeps a take without scores when the camera delivers no frames', async () => {
+test('keeps a take without scores when the camera delivers no frames', async () => {
   phone.camera.hasFrames = false;
   expect(await recordTake({})).toMatchObject({
     state: 'failed',
@@ -48,7 +48,7 @@ it('keeps a take without scores when the camera delivers no frames', async () =>
   });
 });
 
-it('scores only the picture without a microphone', async () => {
+test('scores only the picture without a microphone', async () => {
   expect(await recordTake({ hasMicrophone: false })).toMatchObject({
     audio: null,
     delivery: null,
@@ -56,7 +56,7 @@ it('scores only the picture without a microphone', async () => {
   });
 });
 
-it('keeps recording when the meter throws', async () => {
+test('keeps recording when the meter throws', async () => {
   phone.camera.getLevel = () => {
     throw new Error('The audio recorder was released.');
   };
@@ -64,7 +64,7 @@ it('keeps recording when the meter throws', async () => {
 });
 
 describe('a level of -160 dBFS during a take', () => {
-  it('is reported while the recording continues', async () => {
+  test('is reported while the recording continues', async () => {
     const { pressRecord, getState } = await visitCamera(phone);
     await pressRecord(3000);
     phone.camera.getLevel = () => SILENCED_LEVEL;
@@ -72,7 +72,7 @@ describe('a level of -160 dBFS during a take', () => {
     expect(getState()).toMatchObject({ phase: 'recording', isMeterLost: true, peakDbfs: null });
   });
 
-  it('is no longer reported after a valid reading', async () => {
+  test('is no longer reported after a valid reading', async () => {
     const { pressRecord, getState } = await visitCamera(phone);
     phone.camera.getLevel = () => SILENCED_LEVEL;
     await pressRecord(3000);
@@ -81,7 +81,7 @@ describe('a level of -160 dBFS during a take', () => {
     expect(getState()).toMatchObject({ isMeterLost: false, peakDbfs: ROOM_TONE.peakDbfs });
   });
 
-  it('leaves the sound unscored when it covers most of the take', async () => {
+  test('leaves the sound unscored when it covers most of the take', async () => {
     phone.camera.getLevel = () => SILENCED_LEVEL;
     expect(await recordTake({})).toMatchObject({ state: 'ready', audio: null, delivery: null });
   });
@@ -93,7 +93,7 @@ describe('coaching roles', () => {
     phone.camera.getLevel = createSpeech(0);
   });
 
-  it.each([
+  test.each([
     [{ directorOn: true, soundOn: true }, ['director', 'sound']],
     [{ directorOn: true, soundOn: false }, ['director']],
     [{ directorOn: false, soundOn: true }, ['sound']],
@@ -103,7 +103,7 @@ describe('coaching roles', () => {
     expect(events.map(({ role }) => role).sort()).toEqual(roles);
   });
 
-  it('do not change the scores', async () => {
+  test('do not change the scores', async () => {
     const { totalScore } = await recordTake({});
     const take = await recordTake({ settings: { directorOn: false, soundOn: false } });
     expect(take).toMatchObject({ state: 'ready', totalScore });
@@ -113,7 +113,7 @@ describe('coaching roles', () => {
 describe('voice pacing', () => {
   const options = { script: SCRIPT, settings: { voicePacing: true } };
 
-  it('holds the line until the user speaks', async () => {
+  test('holds the line until the user speaks', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     const { pressRecord, getState } = await visitCamera(phone, options);
     await pressRecord(10_000);
@@ -124,7 +124,7 @@ describe('voice pacing', () => {
     expect(getState().prompter).toMatchObject({ mode: 'running', lineIndex: 1 });
   });
 
-  it('follows the clock without a microphone', async () => {
+  test('follows the clock without a microphone', async () => {
     const { pressRecord, getState } = await visitCamera(phone, {
       ...options,
       hasMicrophone: false,
@@ -133,7 +133,7 @@ describe('voice pacing', () => {
     expect(getState().prompter.lineIndex).toBe(1);
   });
 
-  it('follows the clock once the meter is lost', async () => {
+  test('follows the clock once the meter is lost', async () => {
     phone.camera.getLevel = () => SILENCED_LEVEL;
     const { pressRecord, getState } = await visitCamera(phone, options);
     await pressRecord(9000);
@@ -141,7 +141,7 @@ describe('voice pacing', () => {
   });
 });
 
-it('gives a take recovered after a crash the scores and highlights of a stopped one', async () => {
+test('gives a take recovered after a crash the scores and highlights of a stopped one', async () => {
   async function recordUnevenTake() {
     phone = new FakePhone();
     phone.camera.getLevel = createSpeech(-20);

@@ -14,12 +14,12 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-it('starts at the pace of the script', async () => {
+test('starts at the pace of the script', async () => {
   const { getState } = await visitCamera(phone, { script: SCRIPT });
   expect(getState().controls.wpm).toBe(120);
 });
 
-it('saves the pace and no other field of the script', async () => {
+test('saves the pace and no other field of the script', async () => {
   const { controller } = await visitCamera(phone, { script: SCRIPT });
   controller.setControls({ wpm: 180 });
   controller.savePace();
@@ -27,7 +27,7 @@ it('saves the pace and no other field of the script', async () => {
   expect(await phone.repository.getScript('a')).toEqual({ ...SCRIPT, wpm: 180 });
 });
 
-it('does not write an unchanged pace', async () => {
+test('does not write an unchanged pace', async () => {
   const { leave } = await visitCamera(phone, { script: SCRIPT });
   const upsertScript = jest.spyOn(phone.repository, 'upsertScript');
   leave();
@@ -35,7 +35,7 @@ it('does not write an unchanged pace', async () => {
   expect(upsertScript).not.toHaveBeenCalled();
 });
 
-it('creates no script for the pace of a take without one', async () => {
+test('creates no script for the pace of a take without one', async () => {
   const { controller, leave } = await visitCamera(phone);
   controller.setControls({ wpm: 180 });
   leave();
@@ -43,7 +43,7 @@ it('creates no script for the pace of a take without one', async () => {
   expect(await phone.repository.countScripts()).toBe(0);
 });
 
-it('reports a failed save', async () => {
+test('reports a failed save', async () => {
   const { controller, connection } = await visitCamera(phone, { script: SCRIPT });
   connection.failingMethods = 'all';
   controller.setControls({ wpm: 180 });
@@ -54,7 +54,7 @@ it('reports a failed save', async () => {
   expect(getToastKey()).toBe('errors.write');
 });
 
-it('retries a failed save when the screen is left', async () => {
+test('retries a failed save when the screen is left', async () => {
   const { controller, connection, leave } = await visitCamera(phone, { script: SCRIPT });
   connection.failingMethods = 'all';
   controller.setControls({ wpm: 180 });

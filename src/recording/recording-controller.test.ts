@@ -14,7 +14,7 @@ beforeEach(() => {
 afterEach(() => jest.clearAllTimers());
 
 describe('a take that the user stops', () => {
-  it('is scored, linked to its script and offered for review', async () => {
+  test('is scored, linked to its script and offered for review', async () => {
     const { pressRecord, getState } = await visitCamera(phone, { script: buildScript('a') });
     await pressRecord(6000);
     await pressRecord();
@@ -33,7 +33,7 @@ describe('a take that the user stops', () => {
     ]);
   });
 
-  it('passes through every phase in order', async () => {
+  test('passes through every phase in order', async () => {
     const { controller, pressRecord } = await visitCamera(phone, {
       settings: { countdownSeconds: 3 },
     });
@@ -44,7 +44,7 @@ describe('a take that the user stops', () => {
     expect([...phases]).toEqual(['countdown', 'preparing', 'recording', 'stopping', 'finished']);
   });
 
-  it('releases the camera before the review opens', async () => {
+  test('releases the camera before the review opens', async () => {
     phone.camera.latencyMs = 300;
     const { controller, pressRecord } = await visitCamera(phone);
     const sessionCounts: number[] = [];
@@ -56,7 +56,7 @@ describe('a take that the user stops', () => {
     expect(sessionCounts).toEqual([0]);
   });
 
-  it('plays one haptic at the start and one at the stop', async () => {
+  test('plays one haptic at the start and one at the stop', async () => {
     const { pressRecord } = await visitCamera(phone);
     await pressRecord(2000);
     expect(phone.haptics).toEqual(['recordingStarted']);
@@ -64,7 +64,7 @@ describe('a take that the user stops', () => {
     expect(phone.haptics).toEqual(['recordingStarted', 'recordingStopped']);
   });
 
-  it('is scored when it is shorter than one sample', async () => {
+  test('is scored when it is shorter than one sample', async () => {
     const { controller, pressRecord } = await visitCamera(phone);
     await pressRecord(200);
     controller.stopTake();
@@ -72,7 +72,7 @@ describe('a take that the user stops', () => {
     expect(await listStoredTakes(phone)).toMatchObject([{ state: 'ready', durationMs: 200 }]);
   });
 
-  it('is kept when the stop comes before the recorder has started', async () => {
+  test('is kept when the stop comes before the recorder has started', async () => {
     const { pressRecord } = await visitCamera(phone);
     phone.camera.latencyMs = 1000;
     await pressRecord(600);
@@ -84,7 +84,7 @@ describe('a take that the user stops', () => {
 });
 
 describe('the record button', () => {
-  it('starts the recorder only when the countdown ends', async () => {
+  test('starts the recorder only when the countdown ends', async () => {
     const { pressRecord, getState } = await visitCamera(phone, {
       settings: { countdownSeconds: 3 },
     });
@@ -95,7 +95,7 @@ describe('the record button', () => {
     expect(getState().phase).toBe('recording');
   });
 
-  it.each([0, 3] as const)(
+  test.each([0, 3] as const)(
     'starts one take on a double tap with a %i s countdown',
     async (countdownSeconds) => {
       const { pressRecord, getState } = await visitCamera(phone, {
@@ -108,7 +108,7 @@ describe('the record button', () => {
     },
   );
 
-  it('stores one take on a double tap of Stop', async () => {
+  test('stores one take on a double tap of Stop', async () => {
     const { pressRecord } = await visitCamera(phone);
     await pressRecord(3000);
     await pressRecord(150);
@@ -117,7 +117,7 @@ describe('the record button', () => {
     expect(phone.camera.recordings).toHaveLength(1);
   });
 
-  it('refuses to record below 500 MB', async () => {
+  test('refuses to record below 500 MB', async () => {
     phone.disk.freeBytes = 500e6 - 1;
     const { pressRecord, onLowStorage, getState } = await visitCamera(phone);
     await pressRecord(1000);
@@ -125,7 +125,7 @@ describe('the record button', () => {
     expect(getState().phase).toBe('setup');
   });
 
-  it('records at exactly 500 MB, with a size cap that leaves 200 MB', async () => {
+  test('records at exactly 500 MB, with a size cap that leaves 200 MB', async () => {
     phone.disk.freeBytes = 500e6;
     await (await visitCamera(phone)).pressRecord();
     expect(phone.camera.recordings).toMatchObject([
@@ -133,7 +133,7 @@ describe('the record button', () => {
     ]);
   });
 
-  it('records without a size cap when free space is unknown', async () => {
+  test('records without a size cap when free space is unknown', async () => {
     phone.disk.freeBytes = null;
     const { pressRecord } = await visitCamera(phone);
     await pressRecord(5000);
@@ -145,7 +145,7 @@ describe('the record button', () => {
 
 type Visit = Awaited<ReturnType<typeof visitCamera>>;
 
-it.each([
+test.each([
   ['the record button', ({ controller }: Visit) => controller.pressRecordButton()],
   ['a call', () => phone.camera.interrupt()],
   ['backgrounding', () => phone.setAppState('background')],
@@ -160,7 +160,7 @@ it.each([
 });
 
 describe('the camera', () => {
-  it('is unavailable after a failed open, and opens on a retry', async () => {
+  test('is unavailable after a failed open, and opens on a retry', async () => {
     phone.camera.failsToOpen = true;
     const { controller, getState } = await visitCamera(phone);
     expect(getState().phase).toBe('unavailable');
@@ -171,7 +171,7 @@ describe('the camera', () => {
     expect(getState().phase).toBe('setup');
   });
 
-  it('is released and unavailable after an interruption while idle', async () => {
+  test('is released and unavailable after an interruption while idle', async () => {
     const { getState } = await visitCamera(phone);
     phone.camera.interrupt();
     await advanceTimers();
@@ -179,7 +179,7 @@ describe('the camera', () => {
     expect(phone.camera.openSessions.size).toBe(0);
   });
 
-  it('is released after an interruption that precedes the result of openSession', async () => {
+  test('is released after an interruption that precedes the result of openSession', async () => {
     const { openSession } = phone.camera.capture;
     phone.camera.capture.openSession = async (options) => {
       const session = await openSession(options);
@@ -191,7 +191,7 @@ describe('the camera', () => {
     expect(phone.camera.openSessions.size).toBe(0);
   });
 
-  it('closes in the background and reopens in the foreground', async () => {
+  test('closes in the background and reopens in the foreground', async () => {
     const { getState } = await visitCamera(phone);
     phone.setAppState('background');
     await advanceTimers();
@@ -202,7 +202,7 @@ describe('the camera', () => {
     expect(getState().phase).toBe('setup');
   });
 
-  it('is not reported as unavailable after an immediate return from the background', async () => {
+  test('is not reported as unavailable after an immediate return from the background', async () => {
     const { controller } = await visitCamera(phone);
     const phases = new Set();
     controller.store.subscribe(({ phase }) => phases.add(phase));
@@ -212,7 +212,7 @@ describe('the camera', () => {
     expect([...phases]).toEqual(['starting', 'setup']);
   });
 
-  it('ignores a late interruption of the previous session', async () => {
+  test('ignores a late interruption of the previous session', async () => {
     const { getState } = await visitCamera(phone);
     phone.camera.latencyMs = 300;
     phone.setAppState('background');
@@ -223,7 +223,7 @@ describe('the camera', () => {
     expect(getState().phase).toBe('setup');
   });
 
-  it('keeps the screen awake before and during a take', async () => {
+  test('keeps the screen awake before and during a take', async () => {
     const { pressRecord } = await visitCamera(phone);
     await advanceTimers(120_000);
     expect(phone.keepAwakeCount).toBe(1);
@@ -231,14 +231,14 @@ describe('the camera', () => {
     expect(phone.keepAwakeCount).toBe(1);
   });
 
-  it('is released when the screen is left while it opens', async () => {
+  test('is released when the screen is left while it opens', async () => {
     phone.camera.latencyMs = 2000;
     (await visitCamera(phone)).leave();
     await advanceTimers(5000);
     expect(getHeldResources(phone)).toEqual(NO_RESOURCES);
   });
 
-  it('reopens when the controller is activated again', async () => {
+  test('reopens when the controller is activated again', async () => {
     const { controller, leave, getState } = await visitCamera(phone);
     leave();
     controller.activate();
@@ -249,7 +249,7 @@ describe('the camera', () => {
 });
 
 describe('a recording without footage', () => {
-  it.each([
+  test.each([
     ['fails to start', { failsToRecord: true }],
     ['writes an empty file', { recordedBytes: 0 }],
   ])('leaves no take and returns to the set-up when the recorder %s', async (_fault, fields) => {
@@ -264,7 +264,7 @@ describe('a recording without footage', () => {
     expect(getState().phase).toBe('setup');
   });
 
-  it('is not reported as safe when the database fails too', async () => {
+  test('is not reported as safe when the database fails too', async () => {
     phone.camera.failsToRecord = true;
     const { connection, pressRecord } = await visitCamera(phone);
     connection.failingMethods = 'all';
@@ -272,7 +272,7 @@ describe('a recording without footage', () => {
     expect(getToastKey()).toBe('camera.nothingRecorded');
   });
 
-  it('becomes a take at the next launch when its file is written late', async () => {
+  test('becomes a take at the next launch when its file is written late', async () => {
     phone.camera.recordedBytes = 0;
     const { connection, pressRecord } = await visitCamera(phone);
     connection.failingMethods = ['deleteTombstone'];

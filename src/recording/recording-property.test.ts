@@ -127,7 +127,7 @@ async function expectOneTakePerVideo({ phone, footagePaths }: RecordingSimulatio
   }
 }
 
-it('ends every non-empty recording as exactly one take, and releases every resource', async () => {
+test('ends every non-empty recording as exactly one take, and releases every resource', async () => {
   jest.useFakeTimers();
   const outcomes = new Set<string>();
 

@@ -29,7 +29,7 @@ async function getTakeId() {
 }
 
 describe('a take that ends without the user', () => {
-  it.each([
+  test.each([
     ['a call or a camera error', 'interruption', () => phone.camera.interrupt()],
     ['backgrounding', 'interruption', () => phone.setAppState('background')],
     ['leaving the screen', 'interruption', () => visit.leave()],
@@ -51,7 +51,7 @@ describe('a take that ends without the user', () => {
     expect(phone.camera.openSessions.size).toBe(0);
   });
 
-  it('is stored once when a call raises every event together', async () => {
+  test('is stored once when a call raises every event together', async () => {
     await visit.pressRecord(5000);
     phone.camera.interrupt();
     phone.camera.endRecording?.('error');
@@ -63,7 +63,7 @@ describe('a take that ends without the user', () => {
     expect(phone.camera.openSessions.size).toBe(0);
   });
 
-  it('stops when free space falls from 520 MB to below 200 MB', async () => {
+  test('stops when free space falls from 520 MB to below 200 MB', async () => {
     phone.disk.freeBytes = 520e6;
     await visit.pressRecord();
     for (let freeBytes = 520e6; freeBytes > 0; freeBytes -= 40e6) {
@@ -73,7 +73,7 @@ describe('a take that ends without the user', () => {
     await expectOneScoredTake({ stopReason: 'storage', durationMs: 10_000 });
   });
 
-  it.each([
+  test.each([
     ['recorder', () => phone.camera.endRecording?.('error')],
     ['camera', () => phone.camera.interrupt()],
   ])('names storage as the reason for a %s error on a full disk', async (_source, raiseError) => {
@@ -84,14 +84,14 @@ describe('a take that ends without the user', () => {
     await expectOneScoredTake({ stopReason: 'storage' });
   });
 
-  it('stops at 30 minutes', async () => {
+  test('stops at 30 minutes', async () => {
     await visit.pressRecord(MAX_TAKE_MS - 100);
     expect(visit.getState().phase).toBe('recording');
     await advanceTimers(100);
     await expectOneScoredTake({ stopReason: 'durationLimit', durationMs: MAX_TAKE_MS });
   });
 
-  it('stores no sample past 30 minutes when its timer is late', async () => {
+  test('stores no sample past 30 minutes when its timer is late', async () => {
     await visit.pressRecord(5000);
     jest.setSystemTime(Date.now() + MAX_TAKE_MS);
     await advanceTimers(100);
@@ -99,21 +99,21 @@ describe('a take that ends without the user', () => {
   });
 });
 
-it('continues while the app is only inactive', async () => {
+test('continues while the app is only inactive', async () => {
   await visit.pressRecord(1000);
   phone.setAppState('inactive');
   await advanceTimers(1000);
   expect(visit.getState().phase).toBe('recording');
 });
 
-it('keeps a valid file when the recorder reports an error after the stop', async () => {
+test('keeps a valid file when the recorder reports an error after the stop', async () => {
   phone.camera.stopReason = 'error';
   await visit.pressRecord(5000);
   await visit.pressRecord();
   await expectOneScoredTake({ stopReason: 'user' });
 });
 
-it('releases everything when the screen is left during a take', async () => {
+test('releases everything when the screen is left during a take', async () => {
   await visit.pressRecord(5000);
   visit.leave();
   await advanceTimers();
@@ -121,7 +121,7 @@ it('releases everything when the screen is left during a take', async () => {
 });
 
 describe('during a take', () => {
-  it('the stored samples are never more than 2 s behind', async () => {
+  test('the stored samples are never more than 2 s behind', async () => {
     await visit.pressRecord();
     for (let elapsedMs = 100; elapsedMs <= 10_000; elapsedMs += 100) {
       await advanceTimers(100);
@@ -130,7 +130,7 @@ describe('during a take', () => {
     }
   });
 
-  it('a coaching event is stored within 2 s of its message', async () => {
+  test('a coaching event is stored within 2 s of its message', async () => {
     await visit.pressRecord();
     phone.camera.face = null;
     while (visit.getState().messages.length === 0) await advanceTimers(100);
@@ -142,7 +142,7 @@ describe('during a take', () => {
 });
 
 describe('a database that fails', () => {
-  it('does not stop the recording, and gets every sample once it works again', async () => {
+  test('does not stop the recording, and gets every sample once it works again', async () => {
     visit.connection.failingMethods = 'all';
     await visit.pressRecord(8000);
     expect(visit.getState().phase).toBe('recording');
@@ -153,7 +153,7 @@ describe('a database that fails', () => {
     expect(await phone.repository.listSamples(await getTakeId())).toHaveLength(16);
   });
 
-  it('leaves the take to the next launch, and says so', async () => {
+  test('leaves the take to the next launch, and says so', async () => {
     await visit.pressRecord(5000);
     visit.connection.failingMethods = 'all';
     await visit.pressRecord();
@@ -164,7 +164,7 @@ describe('a database that fails', () => {
     await expectOneScoredTake({ stopReason: 'recovered' });
   });
 
-  it('leaves an unscored take to the next launch when it never worked', async () => {
+  test('leaves an unscored take to the next launch when it never worked', async () => {
     visit.connection.failingMethods = 'all';
     await visit.pressRecord(5000);
     await visit.pressRecord();
@@ -172,7 +172,7 @@ describe('a database that fails', () => {
     expect(await listStoredTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 5_000_000 }]);
   });
 
-  it('leaves the scoring to the next launch when samples cannot be read', async () => {
+  test('leaves the scoring to the next launch when samples cannot be read', async () => {
     visit.connection.failingMethods = ['listSamples'];
     await visit.pressRecord(5000);
     await visit.pressRecord();
@@ -182,7 +182,7 @@ describe('a database that fails', () => {
     await expectOneScoredTake({ stopReason: 'user' });
   });
 
-  it.each([
+  test.each([
     [2000, 'ready'],
     [2500, 'failed'],
   ])('loses the last %i ms of samples and leaves the take %s', async (lostMs, state) => {
@@ -200,22 +200,22 @@ describe('a database that hangs', () => {
     await visit.pressRecord(5000);
   });
 
-  it('does not delay the recording', () => {
+  test('does not delay the recording', () => {
     expect(visit.getState()).toMatchObject({ phase: 'recording', elapsedSeconds: 5 });
   });
 
-  it('does not keep the camera from being released', async () => {
+  test('does not keep the camera from being released', async () => {
     await visit.pressRecord();
     expect(getHeldResources(phone)).toMatchObject({ sessionCount: 0, isRecording: false });
   });
 
-  it('lets the user leave the screen after a timeout', async () => {
+  test('lets the user leave the screen after a timeout', async () => {
     await visit.pressRecord(STORE_TIMEOUT_MS);
     expect(visit.getState()).toMatchObject({ phase: 'finished', takeId: null });
     expect(getToastKey()).toBe('errors.takeDeferred');
   });
 
-  it('stores and scores the take when it responds after the timeout', async () => {
+  test('stores and scores the take when it responds after the timeout', async () => {
     await visit.pressRecord(STORE_TIMEOUT_MS);
     visit.connection.restore();
     await advanceTimers();
@@ -223,7 +223,7 @@ describe('a database that hangs', () => {
   });
 });
 
-it('does not restore a take that was deleted while it was being stored', async () => {
+test('does not restore a take that was deleted while it was being stored', async () => {
   await visit.pressRecord(5000);
   visit.connection.hang();
   visit.leave();

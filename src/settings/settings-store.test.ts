@@ -18,20 +18,20 @@ function failNextWrite() {
 }
 
 describe('the first run', () => {
-  it('uses the defaults in the language of the device', async () => {
+  test('uses the defaults in the language of the device', async () => {
     phone.locale = KOREAN;
     await launchProcess(phone);
     expect(useSettingsStore.getState()).toEqual({ ...DEFAULT_SETTINGS, language: 'ko' });
   });
 
-  it('fixes the language, so that a later change of the device language has no effect', async () => {
+  test('fixes the language, so that a later change of the device language has no effect', async () => {
     await launchProcess(phone);
     phone.locale = KOREAN;
     await restartProcess(phone);
     expect(useSettingsStore.getState().language).toBe('en');
   });
 
-  it('continues after a failed write, which the next launch repeats', async () => {
+  test('continues after a failed write, which the next launch repeats', async () => {
     failNextWrite();
     await launchProcess(phone);
     expect(getToastKey()).toBe('errors.write');
@@ -40,7 +40,7 @@ describe('the first run', () => {
     expect(await phone.repository.readSettings()).toEqual(DEFAULT_SETTINGS);
   });
 
-  it('keeps stored settings when only its flag is lost', async () => {
+  test('keeps stored settings when only its flag is lost', async () => {
     await phone.repository.writeSettings({ ...DEFAULT_SETTINGS, defaultWpm: 200 });
     await launchProcess(phone);
     expect(await phone.repository.readSettings()).toMatchObject({ defaultWpm: 200 });
@@ -50,20 +50,20 @@ describe('the first run', () => {
 describe('a change', () => {
   beforeEach(() => launchProcess(phone));
 
-  it('applies before it is stored', async () => {
+  test('applies before it is stored', async () => {
     const update = updateSettings(phone.repository, { showGrid: false });
     expect(useSettingsStore.getState().showGrid).toBe(false);
     await update;
   });
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     await updateSettings(phone.repository, { language: 'ja', countdownSeconds: 10 });
     useSettingsStore.setState(DEFAULT_SETTINGS);
     await restartProcess(phone);
     expect(useSettingsStore.getState()).toMatchObject({ language: 'ja', countdownSeconds: 10 });
   });
 
-  it('is reverted with a toast when the write fails', async () => {
+  test('is reverted with a toast when the write fails', async () => {
     await updateSettings(phone.repository, { defaultWpm: 200 });
     failNextWrite();
     await updateSettings(phone.repository, { defaultWpm: 90 });
@@ -71,7 +71,7 @@ describe('a change', () => {
     expect(getToastKey()).toBe('errors.write');
   });
 
-  it.each([
+  test.each([
     ['first', [false, true]],
     ['second', [true, false]],
     ['first and second', [false, false]],

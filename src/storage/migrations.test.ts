@@ -30,14 +30,14 @@ async function readSchema(database: SqlDatabase) {
   };
 }
 
-it('keeps its rows when it is opened again', async () => {
+test('keeps its rows when it is opened again', async () => {
   const database = await openMemoryDatabase();
   await (await openSqliteRepository(database)).upsertScript(buildScript('a'));
   const repository = await openSqliteRepository(await openMemoryDatabase(database.exportBytes()));
   expect(await repository.getScript('a')).toEqual(buildScript('a'));
 });
 
-it('refuses a newer database and leaves its bytes unchanged', async () => {
+test('refuses a newer database and leaves its bytes unchanged', async () => {
   const database = await openVersion1Database();
   await database.execAsync('PRAGMA user_version = 999');
   const bytes = database.exportBytes();
@@ -46,7 +46,7 @@ it('refuses a newer database and leaves its bytes unchanged', async () => {
   expect(Buffer.compare(database.exportBytes(), bytes)).toBe(0);
 });
 
-it.each([
+test.each([
   ['an overwritten header', (bytes: Uint8Array) => bytes.fill(0xff, 0, 100)],
   ['an overwritten schema page', (bytes: Uint8Array) => bytes.fill(0xff, 100, 4096)],
   ['a truncated end', (bytes: Uint8Array) => bytes.slice(0, 5000)],
@@ -61,7 +61,7 @@ it.each([
   },
 );
 
-it('rolls back a migration that fails halfway', async () => {
+test('rolls back a migration that fails halfway', async () => {
   const database = await openMemoryDatabase();
   await database.execAsync('CREATE TABLE settings (name TEXT)');
   const schema = await readSchema(database);
@@ -79,23 +79,23 @@ describe('a database of schema version 1', () => {
     repository = await openSqliteRepository(database);
   });
 
-  it('migrates to the schema of a new database', async () => {
+  test('migrates to the schema of a new database', async () => {
     const newDatabase = await openMemoryDatabase();
     await openSqliteRepository(newDatabase);
     expect(await readSchema(database)).toEqual(await readSchema(newDatabase));
   });
 
-  it('passes the integrity check', async () => {
+  test('passes the integrity check', async () => {
     expect(await database.getAllAsync('PRAGMA integrity_check', [])).toEqual([
       { integrity_check: 'ok' },
     ]);
   });
 
-  it('passes the foreign key check', async () => {
+  test('passes the foreign key check', async () => {
     expect(await database.getAllAsync('PRAGMA foreign_key_check', [])).toEqual([]);
   });
 
-  it('keeps its scripts', async () => {
+  test('keeps its scripts', async () => {
     expect(await repository.listScripts(10)).toMatchObject([
       {
         id: 'script-1',
@@ -111,7 +111,7 @@ describe('a database of schema version 1', () => {
     ]);
   });
 
-  it('keeps its takes', async () => {
+  test('keeps its takes', async () => {
     expect(await repository.listTakes({ kind: 'all' }, 10)).toMatchObject([
       { id: 'take-3', scriptId: null, state: 'failed', stopReason: 'recovered', sizeBytes: 4e9 },
       { id: 'take-2', scriptId: 'script-1', state: 'recording', stopReason: null, grade: null },
@@ -136,7 +136,7 @@ describe('a database of schema version 1', () => {
     ]);
   });
 
-  it('keeps its samples', async () => {
+  test('keeps its samples', async () => {
     expect(await repository.listSamples('take-1')).toMatchObject([
       {
         tMs: 0,
@@ -163,7 +163,7 @@ describe('a database of schema version 1', () => {
     ]);
   });
 
-  it('keeps its highlights', async () => {
+  test('keeps its highlights', async () => {
     expect(await repository.listHighlights('take-1')).toMatchObject([
       {
         rank: 1,
@@ -176,19 +176,19 @@ describe('a database of schema version 1', () => {
     ]);
   });
 
-  it('keeps its coaching events', async () => {
+  test('keeps its coaching events', async () => {
     expect(await repository.listCoachingEvents('take-1')).toMatchObject([
       { tMs: 1000, role: 'director', code: 'noFace', messageKey: 'coaching.noFace' },
     ]);
   });
 
-  it('keeps its tombstones', async () => {
+  test('keeps its tombstones', async () => {
     expect(await repository.listTombstones()).toEqual([
       { id: 'take-0', filePath: 'takes/take-0.mov' },
     ]);
   });
 
-  it('keeps its settings', async () => {
+  test('keeps its settings', async () => {
     expect(await repository.readSettings()).toMatchObject({
       language: 'ko',
       defaultWpm: 165,

@@ -108,7 +108,7 @@ function runCalls(repository: Repository, calls: Call[]) {
   );
 }
 
-it('gives the same results in SQLite and in memory for any sequence of calls', async () => {
+test('gives the same results in SQLite and in memory for any sequence of calls', async () => {
   const property = fc.asyncProperty(
     fc.array(call, { maxLength: 40, size: 'max' }),
     async (randomCalls) => {

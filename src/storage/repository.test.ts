@@ -56,7 +56,7 @@ describe.each([
     ];
   }
 
-  it('starts empty', async () => {
+  test('starts empty', async () => {
     expect(await repository.countScripts()).toBe(0);
     expect(await repository.getScript('a')).toBeNull();
     expect(await repository.getTake('a')).toBeNull();
@@ -65,7 +65,7 @@ describe.each([
   });
 
   describe('scripts', () => {
-    it('replaces a script that has the same id', async () => {
+    test('replaces a script that has the same id', async () => {
       const edited = buildScript('a', {
         title: 'Edited',
         wpm: 90,
@@ -78,14 +78,14 @@ describe.each([
       expect(await repository.countScripts()).toBe(1);
     });
 
-    it('lists the newest edits first up to the limit, and breaks ties by id', async () => {
+    test('lists the newest edits first up to the limit, and breaks ties by id', async () => {
       for (const [id, updatedAt] of Object.entries({ a: 3, b: 1, c: 2, d: 2 })) {
         await repository.upsertScript(buildScript(id, { updatedAt }));
       }
       expect((await repository.listScripts(3)).map(({ id }) => id)).toEqual(['a', 'd', 'c']);
     });
 
-    it('reports the best score of each script', async () => {
+    test('reports the best score of each script', async () => {
       await createScoredTakes('a', [70, 91, null, 80]);
       await createScoredTakes('b', [null]);
       expect(await repository.listScripts(10)).toMatchObject([
@@ -94,7 +94,7 @@ describe.each([
       ]);
     });
 
-    it('keeps takes linked when their script is edited', async () => {
+    test('keeps takes linked when their script is edited', async () => {
       await createScoredTakes('a', [70]);
       await repository.upsertScript(buildScript('a', { title: 'Edited' }));
       expect(await repository.getTake('a0')).toMatchObject({
@@ -103,21 +103,21 @@ describe.each([
       });
     });
 
-    it('keeps and unlinks the takes of a deleted script', async () => {
+    test('keeps and unlinks the takes of a deleted script', async () => {
       await createScoredTakes('a', [70]);
       await repository.deleteScript('a');
       expect(await repository.getScript('a')).toBeNull();
       expect(await repository.getTake('a0')).toMatchObject({ scriptId: null, scriptTitle: null });
     });
 
-    it('stores only the script fields of a summary', async () => {
+    test('stores only the script fields of a summary', async () => {
       const summary = { ...buildScript('a'), bestScore: 90 };
       await repository.upsertScript(summary);
       expect(await repository.getScript('a')).toStrictEqual(buildScript('a'));
     });
   });
 
-  it.each([
+  test.each([
     `It's "quoted" \\ and \`ticked\``,
     '100% _of_ ? :name $1 @value',
     "'); DROP TABLE takes; --",
@@ -138,7 +138,7 @@ describe.each([
   });
 
   describe('takes', () => {
-    it('returns every field of a take', async () => {
+    test('returns every field of a take', async () => {
       const take = buildTake('t', {
         thumbPath: 'thumbnails/t.jpg',
         durationMs: 1_800_000,
@@ -163,14 +163,14 @@ describe.each([
       });
     });
 
-    it('lists the newest takes first up to the limit, and breaks ties by id', async () => {
+    test('lists the newest takes first up to the limit, and breaks ties by id', async () => {
       for (const [id, createdAt] of Object.entries({ a: 3, b: 1, c: 2, d: 2 })) {
         await repository.createTake(buildTake(id, { createdAt }));
       }
       expect(await listTakeIds(ALL, 3)).toEqual(['a', 'd', 'c']);
     });
 
-    it.each<[TakeFilter, string]>([
+    test.each<[TakeFilter, string]>([
       [{ kind: 'script', scriptId: 'a' }, 'a0'],
       [{ kind: 'noScript' }, 'unscripted'],
     ])('filters by %j', async (filter, expectedId) => {
@@ -181,14 +181,14 @@ describe.each([
       expect(await listTakeIds(filter)).toEqual([expectedId]);
     });
 
-    it('takes previousScore from the preceding scored take of the same script', async () => {
+    test('takes previousScore from the preceding scored take of the same script', async () => {
       await createScoredTakes('a', [70, null, 60, 90]);
       await createScoredTakes('b', [1, 2, 3, 4]);
       const takes = await listOldestFirst('a');
       expect(takes.map(({ previousScore }) => previousScore)).toEqual([null, 70, 70, 60]);
     });
 
-    it('marks the earliest of the highest takes as the best', async () => {
+    test('marks the earliest of the highest takes as the best', async () => {
       await createScoredTakes('a', [70, 90, 90]);
       expect((await listOldestFirst('a')).map(({ isBest }) => isBest)).toEqual([
         false,
@@ -197,24 +197,24 @@ describe.each([
       ]);
     });
 
-    it('does not mark the only scored take as the best', async () => {
+    test('does not mark the only scored take as the best', async () => {
       await createScoredTakes('a', [90, null]);
       expect((await listOldestFirst('a')).map(({ isBest }) => isBest)).toEqual([false, false]);
     });
 
-    it('does not compare takes that have no script', async () => {
+    test('does not compare takes that have no script', async () => {
       await createScoredTakes('a', [70, 90]);
       await repository.deleteScript('a');
       expect(await repository.getTake('a1')).toMatchObject({ previousScore: null, isBest: false });
     });
 
-    it('sums sizes beyond 32 bits', async () => {
+    test('sums sizes beyond 32 bits', async () => {
       await repository.createTake(buildTake('a', { sizeBytes: 4e9 }));
       await repository.createTake(buildTake('b', { sizeBytes: 3e9 + 1 }));
       expect(await repository.getStorageUsage()).toEqual({ takeCount: 2, sizeBytes: 7e9 + 1 });
     });
 
-    it('updates only the fields that have a value', async () => {
+    test('updates only the fields that have a value', async () => {
       await repository.createTake(buildTake('t', { thumbPath: 't.jpg', durationMs: 5 }));
       await repository.updateTake('t', { savedToGallery: true, thumbPath: undefined });
       expect(await repository.getTake('t')).toMatchObject({
@@ -224,13 +224,13 @@ describe.each([
       });
     });
 
-    it('ignores an update of an unknown take', async () => {
+    test('ignores an update of an unknown take', async () => {
       await repository.updateTake('t', { state: 'ready' }, [buildHighlight(1)]);
       expect(await repository.getTake('t')).toBeNull();
       expect(await repository.listHighlights('t')).toEqual([]);
     });
 
-    it.each([
+    test.each([
       ['a duplicate id', buildTake('t', { filePath: 'takes/other.mp4' })],
       ['a duplicate filePath', buildTake('other', { filePath: 'takes/t.mp4' })],
       ['an unknown scriptId', buildTake('other', { scriptId: 'unknown' })],
@@ -244,7 +244,7 @@ describe.each([
   describe('analysis', () => {
     beforeEach(() => repository.createTake(buildTake('t')));
 
-    it('returns samples in time order, with their nulls, fractions and booleans', async () => {
+    test('returns samples in time order, with their nulls, fractions and booleans', async () => {
       const silent = buildSample(0, { audio: null, dbfs: null, voiced: false, lineIndex: null });
       const noisy = buildSample(500, { faceX: 1 / 3, noisy: true });
       await repository.appendAnalysis('t', [noisy], []);
@@ -252,29 +252,29 @@ describe.each([
       expect(await repository.listSamples('t')).toEqual([silent, noisy]);
     });
 
-    it('returns events by time and then by role', async () => {
+    test('returns events by time and then by role', async () => {
       const events = [buildEvent(500, 'sound'), buildEvent(900), buildEvent(900, 'sound')];
       await repository.appendAnalysis('t', [], [...events].reverse());
       expect(await repository.listCoachingEvents('t')).toEqual(events);
     });
 
-    it('replaces highlights, and returns them by rank', async () => {
+    test('replaces highlights, and returns them by rank', async () => {
       await repository.updateTake('t', {}, [buildHighlight(3)]);
       await repository.updateTake('t', {}, [buildHighlight(2), buildHighlight(1)]);
       expect(await repository.listHighlights('t')).toEqual([buildHighlight(1), buildHighlight(2)]);
     });
 
-    it('keeps highlights in an update that has none', async () => {
+    test('keeps highlights in an update that has none', async () => {
       await repository.updateTake('t', {}, [buildHighlight(1)]);
       await repository.updateTake('t', { savedToGallery: true });
       expect(await repository.listHighlights('t')).toEqual([buildHighlight(1)]);
     });
 
-    it('rejects samples of an unknown take', async () => {
+    test('rejects samples of an unknown take', async () => {
       await expect(repository.appendAnalysis('unknown', [buildSample(0)], [])).rejects.toThrow();
     });
 
-    it('stores no part of a batch whose last row fails', async () => {
+    test('stores no part of a batch whose last row fails', async () => {
       const append = repository.appendAnalysis(
         't',
         [buildSample(0)],
@@ -284,7 +284,7 @@ describe.each([
       expect(await listAnalysisRows('t')).toEqual([]);
     });
 
-    it('keeps the take and its highlights when an update fails', async () => {
+    test('keeps the take and its highlights when an update fails', async () => {
       await repository.updateTake('t', {}, [buildHighlight(1)]);
       const update = repository.updateTake('t', { state: 'ready' }, [
         buildHighlight(2),
@@ -302,32 +302,32 @@ describe.each([
       await createAnalyzedTake('b');
     });
 
-    it('deletes the samples, events and highlights of only the given takes', async () => {
+    test('deletes the samples, events and highlights of only the given takes', async () => {
       await repository.deleteTakes(['a']);
       expect(await listTakeIds()).toEqual(['b']);
       expect(await listAnalysisRows('a')).toEqual([]);
       expect(await listAnalysisRows('b')).toHaveLength(3);
     });
 
-    it('leaves one tombstone for each take that existed', async () => {
+    test('leaves one tombstone for each take that existed', async () => {
       await repository.deleteTakes(['a', 'a', 'unknown']);
       await repository.deleteTakes(['a']);
       expect(await repository.listTombstones()).toEqual([{ id: 'a', filePath: 'takes/a.mp4' }]);
     });
 
-    it('deletes only the given tombstone', async () => {
+    test('deletes only the given tombstone', async () => {
       await repository.deleteTakes(['a', 'b']);
       await repository.deleteTombstone('a');
       expect(await repository.listTombstones()).toMatchObject([{ id: 'b' }]);
     });
 
-    it('accepts more ids than a statement can have parameters', async () => {
+    test('accepts more ids than a statement can have parameters', async () => {
       const unknownIds = Array.from({ length: 40_000 }, (_, index) => `unknown-${index}`);
       await repository.deleteTakes([...unknownIds, 'a', 'b']);
       expect(await listTakeIds()).toEqual([]);
     });
 
-    it('discards a take with its analysis and leaves no tombstone', async () => {
+    test('discards a take with its analysis and leaves no tombstone', async () => {
       await repository.discardTake('a');
       expect(await listTakeIds()).toEqual(['b']);
       expect(await listAnalysisRows('a')).toEqual([]);
@@ -335,7 +335,7 @@ describe.each([
     });
   });
 
-  it('returns the settings that were written last', async () => {
+  test('returns the settings that were written last', async () => {
     const settings = {
       ...DEFAULT_SETTINGS,
       language: 'zh-Hant',
@@ -348,7 +348,7 @@ describe.each([
   });
 
   describe('concurrent calls', () => {
-    it('run in the order they were made', async () => {
+    test('run in the order they were made', async () => {
       const results = await Promise.all([
         repository.upsertScript(buildScript('a')),
         repository.countScripts(),
@@ -358,7 +358,7 @@ describe.each([
       expect(results).toEqual([undefined, 1, undefined, 0]);
     });
 
-    it('are not rolled back with a failing call', async () => {
+    test('are not rolled back with a failing call', async () => {
       await repository.createTake(buildTake('t'));
       const results = await Promise.allSettled([
         repository.appendAnalysis('t', [buildSample(0), buildSample(500), buildSample(0)], []),

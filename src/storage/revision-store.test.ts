@@ -11,7 +11,7 @@ beforeEach(async () => {
   useRevisionStore.setState({ revision: 0 });
 });
 
-it.each([
+test.each([
   ['upsertScript', () => repository.upsertScript(buildScript('a'))],
   ['deleteScript', () => repository.deleteScript('a')],
   ['createTake', () => repository.createTake(buildTake('other'))],
@@ -23,12 +23,12 @@ it.each([
   expect(useRevisionStore.getState().revision).toBe(1);
 });
 
-it('publishes no revision after a failed write', async () => {
+test('publishes no revision after a failed write', async () => {
   await expect(repository.createTake(buildTake('t'))).rejects.toThrow();
   expect(useRevisionStore.getState().revision).toBe(0);
 });
 
-it('publishes no revision for the samples of a running take', async () => {
+test('publishes no revision for the samples of a running take', async () => {
   await repository.appendAnalysis('t', [buildSample(0)], []);
   expect(useRevisionStore.getState().revision).toBe(0);
 });

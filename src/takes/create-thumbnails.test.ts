@@ -41,30 +41,30 @@ async function listStoredFrameTimes() {
   return rows.map(({ thumbPath }) => thumbPath && frameTimes[thumbPath]);
 }
 
-it('uses the middle of each highlight, and the best one for the take', async () => {
+test('uses the middle of each highlight, and the best one for the take', async () => {
   await createThumbnails(services, 't');
   expect(await listStoredFrameTimes()).toEqual([2500, 2500, 7500]);
 });
 
-it('uses the middle of a take without highlights', async () => {
+test('uses the middle of a take without highlights', async () => {
   await phone.repository.updateTake('t', {}, []);
   await createThumbnails(services, 't');
   expect(await listStoredFrameTimes()).toEqual([5000]);
 });
 
-it('keeps the other thumbnails when one frame cannot be decoded', async () => {
+test('keeps the other thumbnails when one frame cannot be decoded', async () => {
   decodableMs = 6000;
   await createThumbnails(services, 't');
   expect(await listStoredFrameTimes()).toEqual([2500, 2500, null]);
 });
 
-it('uses the first frame when the video ends before the best highlight', async () => {
+test('uses the first frame when the video ends before the best highlight', async () => {
   decodableMs = 1000;
   await createThumbnails(services, 't');
   expect(await listStoredFrameTimes()).toEqual([0, null, null]);
 });
 
-it('tries again at the next launch when no frame can be decoded', async () => {
+test('tries again at the next launch when no frame can be decoded', async () => {
   decodableMs = 0;
   await createThumbnails(services, 't');
   expect(await listStoredFrameTimes()).toEqual([null, null, null]);
@@ -74,12 +74,12 @@ it('tries again at the next launch when no frame can be decoded', async () => {
   expect(await listStoredFrameTimes()).toEqual([2500, 2500, 7500]);
 });
 
-it('resolves when the database fails', async () => {
+test('resolves when the database fails', async () => {
   jest.spyOn(phone.repository, 'updateTake').mockRejectedValue(new Error('Disk I/O error.'));
   await expect(createThumbnails(services, 't')).resolves.toBeUndefined();
 });
 
-it('leaves no file when the take is deleted meanwhile', async () => {
+test('leaves no file when the take is deleted meanwhile', async () => {
   jest
     .mocked(phone.disk.media.createThumbnail)
     .mockImplementationOnce(async (_videoPath, _timeMs, outputPath) => {

@@ -46,36 +46,39 @@ function injectFault(stepIndex: number, fault: () => Promise<void>): AppServices
   };
 }
 
-it('deletes the rows, the video and the thumbnails of a take', async () => {
+test('deletes the rows, the video and the thumbnails of a take', async () => {
   await deleteTakes(services, [take]);
   await expectCompleteDeletion();
 });
 
-it('deletes a take whose video is missing', async () => {
+test('deletes a take whose video is missing', async () => {
   phone.disk.entries.delete(take.filePath);
   await deleteTakes(services, [take]);
   await expectCompleteDeletion();
 });
 
-it('keeps every file when the rows cannot be deleted', async () => {
+test('keeps every file when the rows cannot be deleted', async () => {
   jest.spyOn(phone.repository, 'deleteTakes').mockRejectedValue(new Error('Disk I/O error.'));
   await expect(deleteTakes(services, [take])).rejects.toThrow();
   expect(phone.disk.entries.size).toBe(2 * KEPT_PATHS.length);
 });
 
-it.each(STEP_INDEXES)('completes at the next launch after a kill at step %i', async (stepIndex) => {
-  void deleteTakes(
-    injectFault(stepIndex, () => new Promise(() => {})),
-    [take],
-  );
-  await advanceTimers();
-  expect(await phone.repository.listTombstones()).toHaveLength(1);
+test.each(STEP_INDEXES)(
+  'completes at the next launch after a kill at step %i',
+  async (stepIndex) => {
+    void deleteTakes(
+      injectFault(stepIndex, () => new Promise(() => {})),
+      [take],
+    );
+    await advanceTimers();
+    expect(await phone.repository.listTombstones()).toHaveLength(1);
 
-  await restartProcess(phone);
-  await expectCompleteDeletion();
-});
+    await restartProcess(phone);
+    await expectCompleteDeletion();
+  },
+);
 
-it.each(STEP_INDEXES)(
+test.each(STEP_INDEXES)(
   'completes at the next launch after a failure of step %i',
   async (stepIndex) => {
     await deleteTakes(
@@ -89,7 +92,7 @@ it.each(STEP_INDEXES)(
   },
 );
 
-it('does not import a video that still cannot be deleted at the next launch', async () => {
+test('does not import a video that still cannot be deleted at the next launch', async () => {
   jest.spyOn(phone.disk.files, 'deleteFile').mockRejectedValue(new Error('Access denied.'));
   await deleteTakes(services, [take]);
   await restartProcess(phone);

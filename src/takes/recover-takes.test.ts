@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 describe('an unfinished take', () => {
-  it('in the recording state is scored, with the duration of its samples', async () => {
+  test('in the recording state is scored, with the duration of its samples', async () => {
     await storeUnscoredTake(phone, 't');
     await launchProcess(phone);
     expect(await listStoredTakes(phone)).toMatchObject([
@@ -32,7 +32,7 @@ describe('an unfinished take', () => {
     ]);
   });
 
-  it('in the analyzing state keeps its stop reason and duration', async () => {
+  test('in the analyzing state keeps its stop reason and duration', async () => {
     await storeUnscoredTake(phone, 't', {
       state: 'analyzing',
       stopReason: 'storage',
@@ -44,20 +44,20 @@ describe('an unfinished take', () => {
     ]);
   });
 
-  it('without samples is kept as failed', async () => {
+  test('without samples is kept as failed', async () => {
     await phone.repository.createTake(buildTake('t'));
     phone.disk.writeFile('takes/t.mp4', 1000);
     await launchProcess(phone);
     expect(await listStoredTakes(phone)).toMatchObject([{ state: 'failed', sizeBytes: 1000 }]);
   });
 
-  it('without a file is removed', async () => {
+  test('without a file is removed', async () => {
     await phone.repository.createTake(buildTake('t'));
     await launchProcess(phone);
     expect(await listStoredTakes(phone)).toEqual([]);
   });
 
-  it('with an empty file is removed together with the file', async () => {
+  test('with an empty file is removed together with the file', async () => {
     await storeUnscoredTake(phone, 't');
     phone.disk.writeFile('takes/t.mp4', 0);
     await launchProcess(phone);
@@ -66,7 +66,7 @@ describe('an unfinished take', () => {
   });
 });
 
-it('keeps a finished take whose file is missing', async () => {
+test('keeps a finished take whose file is missing', async () => {
   const take = buildTake('t', { state: 'ready', totalScore: 80 });
   await phone.repository.createTake(take);
   await launchProcess(phone);
@@ -74,7 +74,7 @@ it('keeps a finished take whose file is missing', async () => {
 });
 
 describe('a file without a row', () => {
-  it.each(['takes/a.mov', 'takes/a.mp4'])(
+  test.each(['takes/a.mov', 'takes/a.mp4'])(
     'at %s becomes one take, however often the app starts',
     async (filePath) => {
       phone.disk.entries.set(filePath, { sizeBytes: 1000, modifiedAt: 1234 });
@@ -86,14 +86,14 @@ describe('a file without a row', () => {
     },
   );
 
-  it('is deleted when it is empty', async () => {
+  test('is deleted when it is empty', async () => {
     phone.disk.writeFile('takes/a.mp4', 0);
     await launchProcess(phone);
     expect(await listStoredTakes(phone)).toEqual([]);
     expect(phone.disk.entries.size).toBe(0);
   });
 
-  it('is left alone when it is not a video', async () => {
+  test('is left alone when it is not a video', async () => {
     phone.disk.writeFile('takes/.DS_Store', 1000);
     await launchProcess(phone);
     expect(await listStoredTakes(phone)).toEqual([]);
@@ -102,7 +102,7 @@ describe('a file without a row', () => {
 });
 
 describe('scratch files', () => {
-  it('are cleared, even when the takes cannot be listed', async () => {
+  test('are cleared, even when the takes cannot be listed', async () => {
     phone.disk.hasScratchFiles = true;
     const connection = new FaultyConnection(phone.repository);
     connection.failingMethods = ['listTombstones'];
@@ -110,7 +110,7 @@ describe('scratch files', () => {
     expect(phone.disk.hasScratchFiles).toBe(false);
   });
 
-  it('that cannot be cleared are not reported as an unsaved take', async () => {
+  test('that cannot be cleared are not reported as an unsaved take', async () => {
     jest
       .spyOn(phone.disk.files, 'clearScratchFiles')
       .mockRejectedValue(new Error('Access denied.'));
@@ -119,7 +119,7 @@ describe('scratch files', () => {
   });
 });
 
-it('recovers the other takes when one fails', async () => {
+test('recovers the other takes when one fails', async () => {
   await storeUnscoredTake(phone, 'a');
   await storeUnscoredTake(phone, 'b');
   jest.spyOn(phone.repository, 'listSamples').mockRejectedValueOnce(new Error('Disk I/O error.'));
@@ -130,7 +130,7 @@ it('recovers the other takes when one fails', async () => {
   ]);
 });
 
-it.each<keyof Repository>([
+test.each<keyof Repository>([
   'listTombstones',
   'listTakeFiles',
   'getTake',
@@ -152,7 +152,7 @@ it.each<keyof Repository>([
   ]);
 });
 
-it('touches no file when the database cannot be read', async () => {
+test('touches no file when the database cannot be read', async () => {
   phone.disk.writeFile('takes/a.mp4', 1000);
   const connection = new FaultyConnection(phone.repository);
   connection.failingMethods = 'all';

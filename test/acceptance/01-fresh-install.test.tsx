@@ -5,7 +5,7 @@ import { renderApp } from '../render-app';
 import { pressButton } from '../steps/interactions';
 
 describe('acceptance check 1: fresh install', () => {
-  it.each(['New script', 'Add sample script', 'Record without script'])(
+  test.each(['New script', 'Add sample script', 'Record without script'])(
     'offers "%s" in the empty Scripts list',
     async (label) => {
       await renderApp(new FakePhone());
@@ -14,7 +14,7 @@ describe('acceptance check 1: fresh install', () => {
     },
   );
 
-  it('shows "No takes yet" in the Takes list', async () => {
+  test('shows "No takes yet" in the Takes list', async () => {
     await renderApp(new FakePhone());
 
     await pressButton('Takes');

@@ -19,7 +19,7 @@ async function addKoreanSample(): Promise<FakePhone> {
 }
 
 describe('acceptance check 2: sample script', () => {
-  it('adds a Korean script when the app language is Korean', async () => {
+  test('adds a Korean script when the app language is Korean', async () => {
     const phone = await addKoreanSample();
 
     const [script] = await listStoredScripts(phone);
@@ -28,7 +28,7 @@ describe('acceptance check 2: sample script', () => {
     expect(screen.getByText(script.title, WITHOUT_WORD_JOINERS)).toBeOnTheScreen();
   });
 
-  it('lets the user edit the sample', async () => {
+  test('lets the user edit the sample', async () => {
     await addKoreanSample();
 
     await pressButton(translateToKorean('sample.title'));
@@ -38,7 +38,7 @@ describe('acceptance check 2: sample script', () => {
     expect(screen.getByText('오늘은 날씨가 좋네요', WITHOUT_WORD_JOINERS)).toBeOnTheScreen();
   });
 
-  it('lets the user delete the sample', async () => {
+  test('lets the user delete the sample', async () => {
     const phone = await addKoreanSample();
 
     await pressButton(translateToKorean('sample.title'));

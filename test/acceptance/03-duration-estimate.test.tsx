@@ -6,7 +6,7 @@ import { pressButton } from '../steps/interactions';
 import { createBody, storeScript } from '../steps/stored-data';
 
 describe('acceptance check 3: duration estimate', () => {
-  it('reads 2:00 for 280 words at 140 wpm', async () => {
+  test('reads 2:00 for 280 words at 140 wpm', async () => {
     const phone = new FakePhone();
     const script = await storeScript(phone, { body: createBody(20), wpm: 140 });
     await renderApp(phone);

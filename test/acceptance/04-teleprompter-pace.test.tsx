@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 describe('acceptance check 4: teleprompter pace', () => {
-  it('advances one 14-word line every 6 s at 140 wpm', async () => {
+  test('advances one 14-word line every 6 s at 140 wpm', async () => {
     for (let lineNumber = 1; lineNumber < 10; lineNumber++) {
       await advanceTime(5900);
       expect(readCurrentLine()).toBe(createLine(lineNumber));
@@ -22,7 +22,7 @@ describe('acceptance check 4: teleprompter pace', () => {
     }
   });
 
-  it('shows only the current line and, dimmed, the next one', async () => {
+  test('shows only the current line and, dimmed, the next one', async () => {
     await advanceTime(6000);
 
     const colors = PALETTES.dark;

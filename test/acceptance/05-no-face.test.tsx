@@ -19,7 +19,7 @@ async function coverCamera() {
 }
 
 describe('acceptance check 5: no face for 2 s', () => {
-  it('drops the framing score to 0', async () => {
+  test('drops the framing score to 0', async () => {
     expect(screen.getByLabelText('Framing 100')).toBeOnTheScreen();
 
     await coverCamera();
@@ -27,7 +27,7 @@ describe('acceptance check 5: no face for 2 s', () => {
     expect(screen.getByLabelText('Framing 0')).toBeOnTheScreen();
   });
 
-  it('removes the brackets', async () => {
+  test('removes the brackets', async () => {
     expect(screen.getByTestId('face-brackets')).toBeOnTheScreen();
 
     await coverCamera();
@@ -35,7 +35,7 @@ describe('acceptance check 5: no face for 2 s', () => {
     expect(screen.queryByTestId('face-brackets')).toBeNull();
   });
 
-  it('shows a Director message about the missing face', async () => {
+  test('shows a Director message about the missing face', async () => {
     await coverCamera();
 
     const message = within(screen.getByTestId('director-message'));

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('acceptance check 6: clipping', () => {
-  it('lights the clip marker at once', async () => {
+  test('lights the clip marker at once', async () => {
     expect(screen.queryByLabelText('Clipping')).toBeNull();
 
     await clapHands(phone);
@@ -24,7 +24,7 @@ describe('acceptance check 6: clipping', () => {
     expect(screen.getByLabelText('Clipping')).toBeOnTheScreen();
   });
 
-  it('shows a Sound message after one clap', async () => {
+  test('shows a Sound message after one clap', async () => {
     await clapHands(phone);
     await advanceTime(1500);
 
@@ -33,7 +33,7 @@ describe('acceptance check 6: clipping', () => {
     expect(message.getByText(CLIPPING_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('shows the message at most once in 10 s while the claps repeat', async () => {
+  test('shows the message at most once in 10 s while the claps repeat', async () => {
     const appearanceTimes: number[] = [];
     let wasShown = false;
 

@@ -14,7 +14,7 @@ const TAKES = [
 ];
 
 describe('acceptance check 7: review totals', () => {
-  it.each(TAKES)(
+  test.each(TAKES)(
     'weighs the four bars into a total of $minimum to $maximum, graded $grade',
     async ({ grade, minimum, maximum, face, getLevel }) => {
       const phone = new FakePhone();

@@ -20,7 +20,7 @@ async function recordUnevenTake(phone: FakePhone) {
 }
 
 describe('acceptance check 8: best moments', () => {
-  it('seeks the player to the startMs of the top chip', async () => {
+  test('seeks the player to the startMs of the top chip', async () => {
     const phone = new FakePhone();
     await recordUnevenTake(phone);
 

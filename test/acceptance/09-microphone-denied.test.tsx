@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 describe('acceptance check 9: microphone denied', () => {
-  it('records without the meter and the Sound role', async () => {
+  test('records without the meter and the Sound role', async () => {
     await startTake();
     await advanceTime(8000);
 
@@ -24,14 +24,14 @@ describe('acceptance check 9: microphone denied', () => {
     expect(screen.queryByText('Sound')).toBeNull();
   });
 
-  it('marks audio and delivery as not scored', async () => {
+  test('marks audio and delivery as not scored', async () => {
     await recordTake(8000);
 
     expect(getButton('Audio: Not scored')).toBeOnTheScreen();
     expect(getButton('Delivery: Not scored')).toBeOnTheScreen();
   });
 
-  it('weighs framing 0.6 and lighting 0.4 in the total', async () => {
+  test('weighs framing 0.6 and lighting 0.4 in the total', async () => {
     await recordTake(8000);
 
     const framing = readCategoryScore('Framing');

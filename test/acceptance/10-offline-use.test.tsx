@@ -16,7 +16,7 @@ for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
 }
 
 describe('acceptance check 10: offline use', () => {
-  it('writes, records, reviews and saves a take without the network', async () => {
+  test('writes, records, reviews and saves a take without the network', async () => {
     const phone = new FakePhone();
     await renderApp(phone);
 

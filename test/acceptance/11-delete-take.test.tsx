@@ -32,13 +32,13 @@ async function countRows(takeId: string) {
 }
 
 describe('acceptance check 11: delete take', () => {
-  it('removes the take from the list', async () => {
+  test('removes the take from the list', async () => {
     await deleteTakeFromReview();
 
     expect(screen.getByText('No takes yet')).toBeOnTheScreen();
   });
 
-  it('removes the video and every thumbnail', async () => {
+  test('removes the video and every thumbnail', async () => {
     expect(phone.disk.entries.size).toBeGreaterThan(2);
 
     await deleteTakeFromReview();
@@ -46,7 +46,7 @@ describe('acceptance check 11: delete take', () => {
     expect([...phone.disk.entries.keys()]).toEqual([]);
   });
 
-  it('removes the samples, highlights and coaching events', async () => {
+  test('removes the samples, highlights and coaching events', async () => {
     const [take] = await listStoredTakes(phone);
     expect(await countRows(take.id)).not.toContain(0);
 

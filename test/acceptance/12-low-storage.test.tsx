@@ -12,14 +12,14 @@ async function startTakeWithFreeBytes(freeBytes: number): Promise<FakePhone> {
 }
 
 describe('acceptance check 12: low storage', () => {
-  it('refuses to record with less than 500 MB free', async () => {
+  test('refuses to record with less than 500 MB free', async () => {
     const phone = await startTakeWithFreeBytes(499_999_999);
 
     expect(screen.getByText('Not enough space to record')).toBeOnTheScreen();
     expect(phone.camera.recordings).toHaveLength(0);
   });
 
-  it('records with exactly 500 MB free', async () => {
+  test('records with exactly 500 MB free', async () => {
     const phone = await startTakeWithFreeBytes(500_000_000);
 
     expect(screen.queryByText('Not enough space to record')).toBeNull();

@@ -38,7 +38,7 @@ async function doubleTapButton(name: string) {
 }
 
 describe('the countdown', () => {
-  it('counts down from 3 before the recorder starts', async () => {
+  test('counts down from 3 before the recorder starts', async () => {
     await openCamera(phone);
     await pressButton('Start recording');
 
@@ -51,7 +51,7 @@ describe('the countdown', () => {
     expect(phone.camera.recordings).toHaveLength(1);
   });
 
-  it('leaves no take and no file when it is cancelled', async () => {
+  test('leaves no take and no file when it is cancelled', async () => {
     await openCamera(phone);
     await pressButton('Start recording');
     await advanceTime(2000);
@@ -64,7 +64,7 @@ describe('the countdown', () => {
     expect(phone.disk.entries.size).toBe(0);
   });
 
-  it('takes its length from the options sheet', async () => {
+  test('takes its length from the options sheet', async () => {
     await openCamera(phone);
     await pressButton('Recording options');
     await selectOption('10 s');
@@ -77,7 +77,7 @@ describe('the countdown', () => {
 });
 
 describe('a take', () => {
-  it('shows the elapsed time', async () => {
+  test('shows the elapsed time', async () => {
     await openCamera(phone);
     await startTake();
 
@@ -86,7 +86,7 @@ describe('a take', () => {
     expect(screen.getByRole('timer', { name: 'Recording, 0:07' })).toBeOnTheScreen();
   });
 
-  it('gives haptic feedback on start and stop', async () => {
+  test('gives haptic feedback on start and stop', async () => {
     await openCamera(phone);
 
     await recordTake(1000);
@@ -94,7 +94,7 @@ describe('a take', () => {
     expect(phone.haptics).toEqual(['recordingStarted', 'recordingStopped']);
   });
 
-  it.each([0, 3] as const)(
+  test.each([0, 3] as const)(
     'starts once on a double tap, with a countdown of %i s',
     async (countdownSeconds) => {
       await storeSettings(phone, { countdownSeconds });
@@ -108,7 +108,7 @@ describe('a take', () => {
     },
   );
 
-  it('ends as one take on a double tap of Stop', async () => {
+  test('ends as one take on a double tap of Stop', async () => {
     await openCamera(phone);
     await startTake();
     await advanceTime(2000);
@@ -120,7 +120,7 @@ describe('a take', () => {
     expect(await listStoredTakes(phone)).toMatchObject([{ state: 'ready', durationMs: 2000 }]);
   });
 
-  it('says that it is saving while the recorder finishes', async () => {
+  test('says that it is saving while the recorder finishes', async () => {
     await openCamera(phone);
     await startTake();
     await advanceTime(2000);
@@ -131,7 +131,7 @@ describe('a take', () => {
     expect(getButton('Saving your take…')).toBeDisabled();
   });
 
-  it('keeps the screen awake for two untouched minutes, before and during the take', async () => {
+  test('keeps the screen awake for two untouched minutes, before and during the take', async () => {
     await openCamera(phone);
 
     await advanceTime(120_000);
@@ -142,7 +142,7 @@ describe('a take', () => {
     expect(phone.keepAwakeCount).toBe(1);
   });
 
-  it('says "I can’t hear you" after 5 s of silence while the prompter runs', async () => {
+  test('says "I can’t hear you" after 5 s of silence while the prompter runs', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openCamera(phone, await storeScript(phone));
     await startTake();
@@ -152,7 +152,7 @@ describe('a take', () => {
     expect(screen.getByTestId('sound-message')).toHaveTextContent(/I can’t hear you/);
   });
 
-  it('goes on and tells the user when the level drops to −160 dBFS', async () => {
+  test('goes on and tells the user when the level drops to −160 dBFS', async () => {
     await openCamera(phone);
     await startTake();
     await advanceTime(2000);
@@ -164,7 +164,7 @@ describe('a take', () => {
     expect(getButton('Stop recording')).toBeEnabled();
   });
 
-  it('leads from the low-storage message to the Takes list', async () => {
+  test('leads from the low-storage message to the Takes list', async () => {
     phone.disk.freeBytes = 100e6;
     await openCamera(phone);
     await pressButton('Start recording');
@@ -181,7 +181,7 @@ describe('a role that is switched off', () => {
     Object.assign(phone.camera, { face: DARK_FACE, getLevel: createSpeech(-30) });
   });
 
-  it.each([
+  test.each([
     ['director', 'sound'],
     ['sound', 'director'],
   ])('%s shows and stores nothing, while %s still does', async (disabledRole, enabledRole) => {
@@ -197,7 +197,7 @@ describe('a role that is switched off', () => {
     expect(await listStoredEvents(phone)).toMatchObject([{ role: enabledRole }]);
   });
 
-  it('still has its faults scored', async () => {
+  test('still has its faults scored', async () => {
     await storeSettings(phone, { directorOn: false, soundOn: false });
     await openCamera(phone);
 
@@ -215,7 +215,7 @@ describe('a take that ends without Stop', () => {
     await advanceTime(5000);
   }
 
-  it('is kept, scored and playable when the app goes to the background at 5 s', async () => {
+  test('is kept, scored and playable when the app goes to the background at 5 s', async () => {
     await recordFiveSeconds();
 
     await setAppState(phone, 'background');
@@ -227,7 +227,7 @@ describe('a take that ends without Stop', () => {
     expect(getPlayer().playing).toBe(true);
   });
 
-  it('goes on while the app is only inactive, as under the notification shade', async () => {
+  test('goes on while the app is only inactive, as under the notification shade', async () => {
     await recordFiveSeconds();
 
     await setAppState(phone, 'inactive');
@@ -235,7 +235,7 @@ describe('a take that ends without Stop', () => {
     expect(getButton('Stop recording')).toBeEnabled();
   });
 
-  it('is kept when a call takes the camera', async () => {
+  test('is kept when a call takes the camera', async () => {
     await recordFiveSeconds();
 
     await performAction(() => phone.camera.interrupt());
@@ -244,7 +244,7 @@ describe('a take that ends without Stop', () => {
     expect(readTotal().grade).toBe('A');
   });
 
-  it('is stopped and kept by Back', async () => {
+  test('is stopped and kept by Back', async () => {
     await recordFiveSeconds();
 
     await goBack();
@@ -254,7 +254,7 @@ describe('a take that ends without Stop', () => {
     expect(screen).toHavePathname(`/take/${take.id}`);
   });
 
-  it('stops cleanly, with the reason, when free space falls from 520 MB', async () => {
+  test('stops cleanly, with the reason, when free space falls from 520 MB', async () => {
     phone.disk.freeBytes = 520e6;
     await recordFiveSeconds();
 
@@ -266,7 +266,7 @@ describe('a take that ends without Stop', () => {
     expect(await listStoredTakes(phone)).toMatchObject([{ state: 'ready' }]);
   });
 
-  it('counts down the last minute and stops at 30 minutes', async () => {
+  test('counts down the last minute and stops at 30 minutes', async () => {
     await openCamera(phone);
     await startTake();
 
@@ -283,7 +283,7 @@ describe('a take that ends without Stop', () => {
 });
 
 describe('failures around a take', () => {
-  it('keeps the take when the recorder reports an error after Stop, with a valid file', async () => {
+  test('keeps the take when the recorder reports an error after Stop, with a valid file', async () => {
     phone.camera.stopReason = 'error';
     await openCamera(phone);
 
@@ -293,7 +293,7 @@ describe('failures around a take', () => {
     expect(screen.queryByText(INTERRUPTION_NOTICE)).toBeNull();
   });
 
-  it('stays ready to record when the recorder does not start', async () => {
+  test('stays ready to record when the recorder does not start', async () => {
     phone.camera.failsToRecord = true;
     await openCamera(phone);
 
@@ -304,7 +304,7 @@ describe('failures around a take', () => {
     expect(await listStoredTakes(phone)).toEqual([]);
   });
 
-  it('keeps the video through a database failure, and lists it after a restart', async () => {
+  test('keeps the video through a database failure, and lists it after a restart', async () => {
     const createTake = jest.spyOn(phone.repository, 'createTake');
     createTake.mockRejectedValue(new Error('I/O error.'));
     await openCamera(phone);
@@ -327,27 +327,27 @@ describe('Review, play, Retake', () => {
     await pressButton('Retake');
   });
 
-  it('releases the player', async () => {
+  test('releases the player', async () => {
     await advanceTime(2000);
 
     expect(FakeVideoPlayer.instances.size).toBe(0);
   });
 
-  it('reopens the camera with its meter', async () => {
+  test('reopens the camera with its meter', async () => {
     await advanceTime(2000);
 
     expect(phone.camera.openSessions.size).toBe(1);
     expect(screen.getByLabelText('Microphone level')).toHaveTextContent(/−8$/);
   });
 
-  it('scores the audio of the second take', async () => {
+  test('scores the audio of the second take', async () => {
     await recordTake(5000);
 
     expect(readCategoryScore('Audio')).toBe(100);
     expect(await listStoredTakes(phone)).toHaveLength(2);
   });
 
-  it('goes back from the second review to the list, past both cameras', async () => {
+  test('goes back from the second review to the list, past both cameras', async () => {
     await recordTake(5000);
 
     await goBack();

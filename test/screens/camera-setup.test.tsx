@@ -30,19 +30,19 @@ describe('the first visit', () => {
     await openCamera(phone);
   });
 
-  it('introduces the coaches before the system asks', () => {
+  test('introduces the coaches before the system asks', () => {
     expect(screen.getByText('Meet your crew')).toBeOnTheScreen();
     expect(phone.promptedPermissions).toEqual([]);
   });
 
-  it('asks for the camera, then the microphone, and starts', async () => {
+  test('asks for the camera, then the microphone, and starts', async () => {
     await pressButton('Continue');
 
     expect(phone.promptedPermissions).toEqual(['camera', 'microphone']);
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('does not ask for the microphone once the camera is denied', async () => {
+  test('does not ask for the microphone once the camera is denied', async () => {
     phone.promptAnswers.camera = 'denied';
 
     await pressButton('Continue');
@@ -51,7 +51,7 @@ describe('the first visit', () => {
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   });
 
-  it("treats Android's first refusal of the camera, still undetermined, as denied", async () => {
+  test("treats Android's first refusal of the camera, still undetermined, as denied", async () => {
     phone.promptAnswers.camera = 'undetermined';
 
     await pressButton('Continue');
@@ -60,7 +60,7 @@ describe('the first visit', () => {
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   });
 
-  it("records silently after Android's first refusal of the microphone", async () => {
+  test("records silently after Android's first refusal of the microphone", async () => {
     phone.promptAnswers.microphone = 'undetermined';
 
     await pressButton('Continue');
@@ -69,7 +69,7 @@ describe('the first visit', () => {
     expect(screen.getByText(MICROPHONE_OFF_NOTICE)).toBeOnTheScreen();
   });
 
-  it('shows the denied panel when the prompt fails', async () => {
+  test('shows the denied panel when the prompt fails', async () => {
     jest.spyOn(phone.services.permissions, 'request').mockRejectedValue(new Error('No activity.'));
 
     await pressButton('Continue');
@@ -79,7 +79,7 @@ describe('the first visit', () => {
 });
 
 describe('a denied permission', () => {
-  it('blocks the camera with a panel that opens the system settings', async () => {
+  test('blocks the camera with a panel that opens the system settings', async () => {
     phone.permissionStatuses.camera = 'denied';
     await openCamera(phone);
 
@@ -89,7 +89,7 @@ describe('a denied permission', () => {
     expect(queryButton('Start recording')).toBeNull();
   });
 
-  it('lets the user close the panel', async () => {
+  test('lets the user close the panel', async () => {
     phone.permissionStatuses.camera = 'denied';
     await openCamera(phone);
 
@@ -98,7 +98,7 @@ describe('a denied permission', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('starts the camera once it is allowed in the system settings', async () => {
+  test('starts the camera once it is allowed in the system settings', async () => {
     phone.permissionStatuses.camera = 'denied';
     await openCamera(phone);
 
@@ -108,7 +108,7 @@ describe('a denied permission', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('asks for a microphone that was never requested, once the camera is allowed', async () => {
+  test('asks for a microphone that was never requested, once the camera is allowed', async () => {
     Object.assign(phone.permissionStatuses, { camera: 'denied', microphone: 'undetermined' });
     await openCamera(phone);
 
@@ -119,7 +119,7 @@ describe('a denied permission', () => {
     expect(screen.getByLabelText('Microphone level')).toBeOnTheScreen();
   });
 
-  it('shows the meter once the microphone is allowed in the system settings', async () => {
+  test('shows the meter once the microphone is allowed in the system settings', async () => {
     phone.permissionStatuses.microphone = 'denied';
     await openCamera(phone);
     await setAppState(phone, 'background');
@@ -133,7 +133,7 @@ describe('a denied permission', () => {
 });
 
 describe('starting the camera', () => {
-  it('disables the record button until the camera runs', async () => {
+  test('disables the record button until the camera runs', async () => {
     phone.camera.latencyMs = 800;
     await openCamera(phone);
     expect(getButton('Starting camera…')).toBeDisabled();
@@ -143,7 +143,7 @@ describe('starting the camera', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('offers a retry after a camera error', async () => {
+  test('offers a retry after a camera error', async () => {
     phone.camera.failsToOpen = true;
     await openCamera(phone);
     expect(screen.getByText('Camera unavailable')).toBeOnTheScreen();
@@ -154,7 +154,7 @@ describe('starting the camera', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('says so when another app takes the camera', async () => {
+  test('says so when another app takes the camera', async () => {
     await openCamera(phone);
 
     await performAction(() => phone.camera.interrupt());
@@ -162,7 +162,7 @@ describe('starting the camera', () => {
     expect(screen.getByText('Camera unavailable')).toBeOnTheScreen();
   });
 
-  it('releases the camera in the background and reopens it on return', async () => {
+  test('releases the camera in the background and reopens it on return', async () => {
     await openCamera(phone);
 
     await setAppState(phone, 'background');
@@ -172,7 +172,7 @@ describe('starting the camera', () => {
     expect(getButton('Start recording')).toBeEnabled();
   });
 
-  it('releases the camera on leaving', async () => {
+  test('releases the camera on leaving', async () => {
     await openCamera(phone);
 
     await goBack();
@@ -180,7 +180,7 @@ describe('starting the camera', () => {
     expect(phone.camera.openSessions.size).toBe(0);
   });
 
-  it('lets the screen sleep on leaving', async () => {
+  test('lets the screen sleep on leaving', async () => {
     await openCamera(phone);
 
     await goBack();
@@ -188,14 +188,14 @@ describe('starting the camera', () => {
     expect(phone.keepAwakeCount).toBe(0);
   });
 
-  it('opens without a prompter when the script no longer exists', async () => {
+  test('opens without a prompter when the script no longer exists', async () => {
     await renderApp(phone, '/camera?scriptId=unknown');
 
     expect(getButton('Start recording')).toBeEnabled();
     expect(screen.queryByTestId('prompter')).toBeNull();
   });
 
-  it('offers a retry when the script cannot be read', async () => {
+  test('offers a retry when the script cannot be read', async () => {
     const script = await storeScript(phone);
     jest.spyOn(phone.repository, 'getScript').mockRejectedValueOnce(new Error('I/O error.'));
     await openCamera(phone, script);
@@ -205,7 +205,7 @@ describe('starting the camera', () => {
     expect(readCurrentLine()).toBe(createLine(1));
   });
 
-  it('says so when the camera cannot deliver frames for coaching', async () => {
+  test('says so when the camera cannot deliver frames for coaching', async () => {
     phone.camera.hasFrames = false;
 
     await openCamera(phone);
@@ -215,7 +215,7 @@ describe('starting the camera', () => {
 });
 
 describe('the set-up check', () => {
-  it('gives a well-framed, silent user a full score and the ready message', async () => {
+  test('gives a well-framed, silent user a full score and the ready message', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openCamera(phone);
 
@@ -225,7 +225,7 @@ describe('the set-up check', () => {
     expect(screen.getByText('Looking good. Ready.')).toBeOnTheScreen();
   });
 
-  it('lets both roles speak before recording', async () => {
+  test('lets both roles speak before recording', async () => {
     Object.assign(phone.camera, { face: DARK_FACE, getLevel: createSpeech(-30) });
     await openCamera(phone);
 
@@ -235,7 +235,7 @@ describe('the set-up check', () => {
     expect(screen.getByTestId('sound-message')).toHaveTextContent(/Speak up a little/);
   });
 
-  it('removes a message when its condition clears', async () => {
+  test('removes a message when its condition clears', async () => {
     phone.camera.face = DARK_FACE;
     await openCamera(phone);
     await advanceTime(2500);
@@ -249,7 +249,7 @@ describe('the set-up check', () => {
 });
 
 describe('overlays', () => {
-  it.each([
+  test.each([
     ['Face brackets', 'face-brackets'],
     ['Eyeline guide', 'eyeline-guide'],
     ['Thirds grid', 'thirds-grid'],
@@ -266,7 +266,7 @@ describe('overlays', () => {
     expect(screen.getByTestId(testId)).toBeOnTheScreen();
   });
 
-  it('puts the brackets on an off-center face in the mirrored, cropped preview', async () => {
+  test('puts the brackets on an off-center face in the mirrored, cropped preview', async () => {
     phone.camera.face = { ...GOOD_FACE, box: { x: 0.1, y: 0.25, width: 0.3, height: 0.2 } };
     await openCamera(phone);
     await setLayout(getButton('Start recording'), 440, 960);

@@ -28,7 +28,7 @@ function readBody(): string {
 }
 
 describe('autosave', () => {
-  it('stores an edit 1 s after typing stops', async () => {
+  test('stores an edit 1 s after typing stops', async () => {
     await openEditor(phone);
     await enterText('Script', 'Hel');
     await advanceTime(900);
@@ -41,7 +41,7 @@ describe('autosave', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ body: 'Hello' }]);
   });
 
-  it('shows "Saving…" and then "Saved"', async () => {
+  test('shows "Saving…" and then "Saved"', async () => {
     await openEditor(phone);
 
     await enterText('Script', 'Hello');
@@ -51,7 +51,7 @@ describe('autosave', () => {
     expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['leaves', () => goBack()],
     ['taps Record', () => pressButton('Record')],
     ['backgrounds the app', () => setAppState(phone, 'background')],
@@ -65,7 +65,7 @@ describe('autosave', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ body: 'A new opening' }]);
   });
 
-  it('shows the edit in the list after going back', async () => {
+  test('shows the edit in the list after going back', async () => {
     await openEditor(phone, await storeScript(phone));
 
     await enterText('Title', 'Trailer');
@@ -74,7 +74,7 @@ describe('autosave', () => {
     expect(getButton('Trailer')).toBeOnTheScreen();
   });
 
-  it('records with the text that was typed a moment ago', async () => {
+  test('records with the text that was typed a moment ago', async () => {
     await openEditor(phone);
 
     await enterText('Script', 'Fresh words');
@@ -83,7 +83,7 @@ describe('autosave', () => {
     expect(readCurrentLine()).toBe('Fresh words');
   });
 
-  it('leaves no row for an untouched new script', async () => {
+  test('leaves no row for an untouched new script', async () => {
     await openEditor(phone);
 
     await goBack();
@@ -91,7 +91,7 @@ describe('autosave', () => {
     expect(await listStoredScripts(phone)).toEqual([]);
   });
 
-  it('leaves no row for a new script that holds only white space', async () => {
+  test('leaves no row for a new script that holds only white space', async () => {
     await openEditor(phone);
 
     await enterText('Script', ' \n ');
@@ -101,7 +101,7 @@ describe('autosave', () => {
     expect(await listStoredScripts(phone)).toEqual([]);
   });
 
-  it('keeps the edit date of a script that is only read', async () => {
+  test('keeps the edit date of a script that is only read', async () => {
     const script = await storeScript(phone);
     await openEditor(phone, script);
     await advanceTime(5000);
@@ -111,7 +111,7 @@ describe('autosave', () => {
     expect(await phone.repository.getScript(script.id)).toEqual(script);
   });
 
-  it('takes an empty title from the first spoken line', async () => {
+  test('takes an empty title from the first spoken line', async () => {
     await openEditor(phone);
 
     await enterText('Script', '[Wave]\nWelcome back\nToday we cook');
@@ -120,7 +120,7 @@ describe('autosave', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ title: 'Welcome back' }]);
   });
 
-  it('names a stored script "Untitled script" once it is emptied', async () => {
+  test('names a stored script "Untitled script" once it is emptied', async () => {
     await openEditor(phone, await storeScript(phone));
 
     await enterText('Title', '');
@@ -147,12 +147,12 @@ describe('a failed save', () => {
     await advanceTime(AUTOSAVE_MS);
   });
 
-  it('keeps the text on screen and says so', () => {
+  test('keeps the text on screen and says so', () => {
     expect(readBody()).toBe('Unsaved text');
     expect(screen.getByText('Couldn’t save. Your text is still here.')).toBeOnTheScreen();
   });
 
-  it('succeeds on a retry', async () => {
+  test('succeeds on a retry', async () => {
     isDiskFull = false;
 
     await pressButton('Try again');
@@ -161,14 +161,14 @@ describe('a failed save', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ body: 'Unsaved text' }]);
   });
 
-  it('does not open the camera with the outdated text', async () => {
+  test('does not open the camera with the outdated text', async () => {
     await pressButton('Record');
 
     expect(phone.camera.openSessions.size).toBe(0);
     expect(readBody()).toBe('Unsaved text');
   });
 
-  it('asks before leaving, and stays on Cancel', async () => {
+  test('asks before leaving, and stays on Cancel', async () => {
     await goBack();
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 
@@ -177,7 +177,7 @@ describe('a failed save', () => {
     expect(readBody()).toBe('Unsaved text');
   });
 
-  it('leaves the stored text as it was when the user discards the changes', async () => {
+  test('leaves the stored text as it was when the user discards the changes', async () => {
     await goBack();
     isDiskFull = false;
 
@@ -191,7 +191,7 @@ describe('a failed save', () => {
 describe('length limits', () => {
   const LIMIT_NOTICE = 'A script holds up to 20,000 characters. The rest wasn’t added.';
 
-  it('cuts a 25,000-character paste before the emoji that crosses the limit', async () => {
+  test('cuts a 25,000-character paste before the emoji that crosses the limit', async () => {
     const typed = 'Typed earlier. ';
     const fittingText = typed.padEnd(19_997, 'word ');
     await openEditor(phone, await storeScript(phone, { body: typed }));
@@ -202,7 +202,7 @@ describe('length limits', () => {
     expect(screen.getByText(LIMIT_NOTICE)).toBeOnTheScreen();
   });
 
-  it('keeps the text that follows an oversized paste', async () => {
+  test('keeps the text that follows an oversized paste', async () => {
     await openEditor(phone, await storeScript(phone, { body: 'Opening.Closing.' }));
 
     await enterText('Script', `Opening.${'word '.repeat(5000)}Closing.`);
@@ -211,7 +211,7 @@ describe('length limits', () => {
     expect(readBody().slice(-8)).toBe('Closing.');
   });
 
-  it('shows a counter only near the limit', async () => {
+  test('shows a counter only near the limit', async () => {
     await openEditor(phone, await storeScript(phone));
     expect(screen.queryByText(/20,000/)).toBeNull();
 
@@ -220,7 +220,7 @@ describe('length limits', () => {
     expect(screen.getByText('19,000 / 20,000')).toBeOnTheScreen();
   });
 
-  it('limits the title to 80 characters', async () => {
+  test('limits the title to 80 characters', async () => {
     await openEditor(phone);
 
     await enterText('Title', 'a'.repeat(81));
@@ -229,7 +229,7 @@ describe('length limits', () => {
     expect(screen.getByText('A title holds up to 80 characters.')).toBeOnTheScreen();
   });
 
-  it('warns only above 30 minutes', async () => {
+  test('warns only above 30 minutes', async () => {
     await openEditor(phone, await storeScript(phone, { body: createBody(300) }));
     expect(screen.getByLabelText('Estimated length 30:00')).toBeOnTheScreen();
     expect(screen.queryByText(/^Longer than one take/)).toBeNull();
@@ -241,7 +241,7 @@ describe('length limits', () => {
 });
 
 describe('statistics and pace', () => {
-  it('counts non-empty lines and spoken words while typing', async () => {
+  test('counts non-empty lines and spoken words while typing', async () => {
     await openEditor(phone);
 
     await enterText('Script', 'One two three\n\n  \nFour [smile widely] five');
@@ -250,7 +250,7 @@ describe('statistics and pace', () => {
     expect(screen.getByText('5 words')).toBeOnTheScreen();
   });
 
-  it('updates the estimate with the pace', async () => {
+  test('updates the estimate with the pace', async () => {
     await openEditor(phone, await storeScript(phone));
 
     await dragSlider('Pace', 80);
@@ -258,7 +258,7 @@ describe('statistics and pace', () => {
     expect(screen.getByLabelText('Estimated length 1:45')).toBeOnTheScreen();
   });
 
-  it('stores the pace with the script', async () => {
+  test('stores the pace with the script', async () => {
     await openEditor(phone, await storeScript(phone));
 
     await dragSlider('Pace', 180);
@@ -267,14 +267,14 @@ describe('statistics and pace', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ wpm: 180 }]);
   });
 
-  it('shows characters, and characters per minute, for a Chinese script', async () => {
+  test('shows characters, and characters per minute, for a Chinese script', async () => {
     await openEditor(phone, await storeScript(phone, { body: '大家好，欢迎回来。' }));
 
     expect(screen.getByText('7 characters')).toBeOnTheScreen();
     expect(screen.getByText('224 chars/min')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['by dragging', dragSlider],
     ['with a screen reader', adjustSlider],
   ])('loads a pace that was changed on the Camera screen %s', async (_name, changeSlider) => {
@@ -291,13 +291,13 @@ describe('statistics and pace', () => {
 describe('the actions menu', () => {
   const PARAGRAPH = 'Hello there. How are you? I am well.';
 
-  it('is disabled until there is something to act on', async () => {
+  test('is disabled until there is something to act on', async () => {
     await openEditor(phone);
 
     expect(getButton('More actions')).toBeDisabled();
   });
 
-  it('splits a paragraph into sentences', async () => {
+  test('splits a paragraph into sentences', async () => {
     await openEditor(phone, await storeScript(phone, { body: PARAGRAPH }));
 
     await selectEditorAction('Split into sentences');
@@ -305,7 +305,7 @@ describe('the actions menu', () => {
     expect(readBody()).toBe('Hello there.\nHow are you?\nI am well.');
   });
 
-  it('undoes a split', async () => {
+  test('undoes a split', async () => {
     await openEditor(phone, await storeScript(phone, { body: PARAGRAPH }));
     await selectEditorAction('Split into sentences');
 
@@ -314,7 +314,7 @@ describe('the actions menu', () => {
     expect(readBody()).toBe(PARAGRAPH);
   });
 
-  it('withdraws Undo after the next edit, which it would erase', async () => {
+  test('withdraws Undo after the next edit, which it would erase', async () => {
     await openEditor(phone, await storeScript(phone, { body: PARAGRAPH }));
     await selectEditorAction('Split into sentences');
 
@@ -323,7 +323,7 @@ describe('the actions menu', () => {
     expect(screen.queryByText('Undo')).toBeNull();
   });
 
-  it('says so when there is nothing to split', async () => {
+  test('says so when there is nothing to split', async () => {
     await openEditor(phone, await storeScript(phone));
 
     await selectEditorAction('Split into sentences');
@@ -331,7 +331,7 @@ describe('the actions menu', () => {
     expect(screen.getByText('Each sentence already has its own line.')).toBeOnTheScreen();
   });
 
-  it('refuses a split that would exceed the length limit', async () => {
+  test('refuses a split that would exceed the length limit', async () => {
     const body = '你好吗。'.repeat(5000);
     await openEditor(phone, await storeScript(phone, { body }));
 
@@ -341,7 +341,7 @@ describe('the actions menu', () => {
     expect(readBody()).toBe(body);
   });
 
-  it('duplicates the script with its unsaved edit, and edits the copy', async () => {
+  test('duplicates the script with its unsaved edit, and edits the copy', async () => {
     await openEditor(phone, await storeScript(phone, { wpm: 160 }));
     await enterText('Script', 'Just typed');
 
@@ -354,7 +354,7 @@ describe('the actions menu', () => {
     ]);
   });
 
-  it('deletes the script, and a pending autosave does not restore it', async () => {
+  test('deletes the script, and a pending autosave does not restore it', async () => {
     await openEditor(phone, await storeScript(phone));
     await enterText('Script', 'Just typed');
 
@@ -368,7 +368,7 @@ describe('the actions menu', () => {
 });
 
 describe('loading', () => {
-  it('leads from a missing script back to the list', async () => {
+  test('leads from a missing script back to the list', async () => {
     await renderApp(phone, '/script/unknown');
     expect(screen.getByText('Script not found')).toBeOnTheScreen();
 
@@ -377,7 +377,7 @@ describe('loading', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('offers a retry after a read error', async () => {
+  test('offers a retry after a read error', async () => {
     const script = await storeScript(phone);
     jest.spyOn(phone.repository, 'getScript').mockRejectedValueOnce(new Error('I/O error.'));
     await openEditor(phone, script);

@@ -18,7 +18,7 @@ function setDeviceLocale(languageCode: string, languageRegionCode: string) {
 }
 
 describe('the first run', () => {
-  it.each([
+  test.each([
     ['ko', 'KR', '한국어'],
     ['ja', 'JP', '日本語'],
     ['zh', 'CN', '简体中文'],
@@ -34,7 +34,7 @@ describe('the first run', () => {
     expect(getButton(languageName)).toBeOnTheScreen();
   });
 
-  it('is the only one that follows the device language', async () => {
+  test('is the only one that follows the device language', async () => {
     await renderApp(phone);
     setDeviceLocale('ja', 'JP');
 
@@ -45,7 +45,7 @@ describe('the first run', () => {
 });
 
 describe('recovery', () => {
-  it('scores a take that a crash left in the recording state', async () => {
+  test('scores a take that a crash left in the recording state', async () => {
     await storeTake(phone, { state: 'recording', stopReason: null, totalScore: null, grade: null });
     await renderApp(phone);
 
@@ -55,7 +55,7 @@ describe('recovery', () => {
     expect(screen.getByLabelText('Score 100, grade A')).toBeOnTheScreen();
   });
 
-  it('turns a video without a row into a take', async () => {
+  test('turns a video without a row into a take', async () => {
     phone.disk.writeFile('takes/orphan.mp4', VIDEO_BYTES);
     await renderApp(phone);
 
@@ -66,7 +66,7 @@ describe('recovery', () => {
 });
 
 describe('errors', () => {
-  it('shows no screen until the database is open', async () => {
+  test('shows no screen until the database is open', async () => {
     jest
       .spyOn(phone.services, 'openRepository')
       .mockImplementation(
@@ -81,7 +81,7 @@ describe('errors', () => {
     expect(getButton('Takes')).toBeOnTheScreen();
   });
 
-  it('explains a database that cannot be opened, and opens it intact on a retry', async () => {
+  test('explains a database that cannot be opened, and opens it intact on a retry', async () => {
     await storeScript(phone);
     jest.spyOn(phone.services, 'openRepository').mockRejectedValueOnce(new Error('I/O error.'));
     await renderApp(phone);
@@ -92,7 +92,7 @@ describe('errors', () => {
     expect(screen.getByText('Channel intro')).toBeOnTheScreen();
   });
 
-  it('explains a database error in the device language', async () => {
+  test('explains a database error in the device language', async () => {
     setDeviceLocale('ja', 'JP');
     jest.spyOn(phone.services, 'openRepository').mockRejectedValue(new Error('I/O error.'));
 
@@ -101,7 +101,7 @@ describe('errors', () => {
     expect(screen.getByText(translate('ja', 'errors.databaseTitle'))).toBeOnTheScreen();
   });
 
-  it('asks for an update when the database is from a newer version', async () => {
+  test('asks for an update when the database is from a newer version', async () => {
     jest.spyOn(phone.services, 'openRepository').mockRejectedValue(new NewerDatabaseError(99));
 
     await renderApp(phone);
@@ -109,7 +109,7 @@ describe('errors', () => {
     expect(screen.getByText('Update Takelumi')).toBeOnTheScreen();
   });
 
-  it('recovers from an unexpected rendering error on a retry', async () => {
+  test('recovers from an unexpected rendering error on a retry', async () => {
     // React logs the error that its boundary catches.
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const getStatus = jest.spyOn(phone.services.permissions, 'getStatus');
@@ -128,7 +128,7 @@ describe('errors', () => {
     expect(getButton('Add sample script')).toBeOnTheScreen();
   });
 
-  it('leads from an unknown route to the Scripts list', async () => {
+  test('leads from an unknown route to the Scripts list', async () => {
     await renderApp(phone, '/unknown/route');
     expect(screen.getByText('Page not found')).toBeOnTheScreen();
 

@@ -52,7 +52,7 @@ async function expectAdvanceAfter(durationMs: number, lineNumber: number) {
 }
 
 describe('prompter timing', () => {
-  it('shows line 1 before recording, and holds it', async () => {
+  test('shows line 1 before recording, and holds it', async () => {
     await openPrompter();
 
     await advanceTime(10_000);
@@ -61,7 +61,7 @@ describe('prompter timing', () => {
     expect(readNextLine()).toBe(createLine(2));
   });
 
-  it('shows the position and the time left', async () => {
+  test('shows the position and the time left', async () => {
     await openPrompter();
     await startTake();
 
@@ -71,7 +71,7 @@ describe('prompter timing', () => {
     expect(screen.getByText('0:47 left')).toBeOnTheScreen();
   });
 
-  it('holds the line and says so while paused', async () => {
+  test('holds the line and says so while paused', async () => {
     await openPrompter();
     await startTake();
 
@@ -82,7 +82,7 @@ describe('prompter timing', () => {
     expect(screen.getByText('Paused · tap to resume')).toBeOnTheScreen();
   });
 
-  it('advances 4 s after resuming from a pause 2 s into a 6 s line', async () => {
+  test('advances 4 s after resuming from a pause 2 s into a 6 s line', async () => {
     await openPrompter();
     await startTake();
     await advanceTime(2000);
@@ -94,7 +94,7 @@ describe('prompter timing', () => {
     await expectAdvanceAfter(4000, 1);
   });
 
-  it.each(['small', 'large'] as const)('keeps the timing at the %s text size', async (size) => {
+  test.each(['small', 'large'] as const)('keeps the timing at the %s text size', async (size) => {
     await openPrompter(createBody(10), { prompterTextSize: size });
 
     await startTake();
@@ -102,7 +102,7 @@ describe('prompter timing', () => {
     await expectAdvanceAfter(6000, 1);
   });
 
-  it('keeps the progress of the line when the pace changes mid-take', async () => {
+  test('keeps the progress of the line when the pace changes mid-take', async () => {
     await openPrompter();
     await startTake();
     await advanceTime(3000);
@@ -112,7 +112,7 @@ describe('prompter timing', () => {
     await expectAdvanceAfter(2000, 1);
   });
 
-  it('stores a changed pace with the script', async () => {
+  test('stores a changed pace with the script', async () => {
     await openPrompter();
 
     await dragSlider('Pace', 210);
@@ -120,7 +120,7 @@ describe('prompter timing', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ wpm: 210 }]);
   });
 
-  it('holds the last line and records on, 20 s past the end', async () => {
+  test('holds the last line and records on, 20 s past the end', async () => {
     await openPrompter(createBody(2));
     await startTake();
 
@@ -131,7 +131,7 @@ describe('prompter timing', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:32');
   });
 
-  it('does not advance while it is hidden', async () => {
+  test('does not advance while it is hidden', async () => {
     await openPrompter();
     await startTake();
     await toggleChip('Teleprompter');
@@ -142,7 +142,7 @@ describe('prompter timing', () => {
     await expectAdvanceAfter(6000, 1);
   });
 
-  it('shows every word of a 300-word line in pages, over 128.6 s', async () => {
+  test('shows every word of a 300-word line in pages, over 128.6 s', async () => {
     const words = Array.from({ length: 300 }, (_, index) => `word${index}`);
     await openPrompter(words.join(' '));
     await startTake();
@@ -163,7 +163,7 @@ describe('prompter timing', () => {
 });
 
 describe('skipping lines', () => {
-  it('gives the next line its full time', async () => {
+  test('gives the next line its full time', async () => {
     await openPrompter();
     await startTake();
     await advanceTime(2000);
@@ -173,7 +173,7 @@ describe('skipping lines', () => {
     await expectAdvanceAfter(6000, 2);
   });
 
-  it('returns to the previous line', async () => {
+  test('returns to the previous line', async () => {
     await openPrompter();
     await startTake();
     await advanceTime(13_000);
@@ -183,7 +183,7 @@ describe('skipping lines', () => {
     expect(readCurrentLine()).toBe(createLine(2));
   });
 
-  it('cannot skip past either end', async () => {
+  test('cannot skip past either end', async () => {
     await openPrompter(createBody(2));
     expect(getButton('Previous line')).toBeDisabled();
 
@@ -194,7 +194,7 @@ describe('skipping lines', () => {
 });
 
 describe('"Wait for my voice"', () => {
-  it('is off by default, so the prompter runs through silence', async () => {
+  test('is off by default, so the prompter runs through silence', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openPrompter();
 
@@ -203,7 +203,7 @@ describe('"Wait for my voice"', () => {
     await expectAdvanceAfter(6000, 1);
   });
 
-  it('holds the line while the speaker is silent', async () => {
+  test('holds the line while the speaker is silent', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openPrompter();
     await pressButton('Recording options');
@@ -217,7 +217,7 @@ describe('"Wait for my voice"', () => {
     expect(screen.getByText('Waiting for your voice')).toBeOnTheScreen();
   });
 
-  it('goes on when the speaker resumes', async () => {
+  test('goes on when the speaker resumes', async () => {
     phone.camera.getLevel = () => ROOM_TONE;
     await openPrompter(createBody(10), { voicePacing: true });
     await startTake();
@@ -229,7 +229,7 @@ describe('"Wait for my voice"', () => {
     expect(readCurrentLine()).toBe(createLine(2));
   });
 
-  it('is not held by short pauses between words', async () => {
+  test('is not held by short pauses between words', async () => {
     await openPrompter(createBody(10), { voicePacing: true });
 
     await startTake();
@@ -237,7 +237,7 @@ describe('"Wait for my voice"', () => {
     await expectAdvanceAfter(6000, 1);
   });
 
-  it('is unavailable without a microphone', async () => {
+  test('is unavailable without a microphone', async () => {
     phone.permissionStatuses.microphone = 'denied';
     await openPrompter(createBody(10), { voicePacing: true });
 
@@ -247,7 +247,7 @@ describe('"Wait for my voice"', () => {
     expect(screen.getByText('Needs the microphone.')).toBeOnTheScreen();
   });
 
-  it('does not hold the prompter without a microphone', async () => {
+  test('does not hold the prompter without a microphone', async () => {
     phone.permissionStatuses.microphone = 'denied';
     await openPrompter(createBody(10), { voicePacing: true });
 
@@ -262,7 +262,7 @@ describe('prompter text', () => {
     return StyleSheet.flatten(screen.getByTestId('current-line').props.style).fontSize;
   }
 
-  it('grows at once when the options sheet selects a larger size', async () => {
+  test('grows at once when the options sheet selects a larger size', async () => {
     await openPrompter('Hello there');
     await pressButton('Recording options');
     await selectOption('Small');
@@ -273,20 +273,20 @@ describe('prompter text', () => {
     expect(readFontSize()).toBeGreaterThan(smallFontSize);
   });
 
-  it('styles a stage direction apart from the spoken words', async () => {
+  test('styles a stage direction apart from the spoken words', async () => {
     await openPrompter('[Smile] Hello there');
 
     expect(screen.getByText('[Smile]')).toHaveStyle({ color: PALETTES.dark.accent });
     expect(screen.getByText('Hello there')).not.toHaveStyle({ color: PALETTES.dark.accent });
   });
 
-  it('keeps mixed-direction text in one node, in its order', async () => {
+  test('keeps mixed-direction text in one node, in its order', async () => {
     await openPrompter('שלום New York היום');
 
     expect(screen.getByTestId('current-line').children).toEqual(['שלום New York היום']);
   });
 
-  it('lets Korean wrap only at spaces', async () => {
+  test('lets Korean wrap only at spaces', async () => {
     await openPrompter('3개월 만에 완성했습니다');
 
     // iOS has a text property for this. On Android, word joiners forbid the other breaks.
@@ -296,13 +296,13 @@ describe('prompter text', () => {
     expect(screen.getByTestId('current-line')).toHaveProp('lineBreakStrategyIOS', 'hangul-word');
   });
 
-  it('shows the pace of a Korean script in characters per minute', async () => {
+  test('shows the pace of a Korean script in characters per minute', async () => {
     await openPrompter('안녕하세요 여러분');
 
     expect(screen.getByText('280 chars/min')).toBeOnTheScreen();
   });
 
-  it('is hidden, with its controls, for an empty script', async () => {
+  test('is hidden, with its controls, for an empty script', async () => {
     await openPrompter(' \n\u200b\n');
 
     expect(screen.queryByTestId('prompter')).toBeNull();

@@ -55,7 +55,7 @@ async function sendChartGesture(testId: 'chart-tap' | 'chart-drag', seconds: num
 }
 
 describe('the player', () => {
-  it('starts paused on the first frame', async () => {
+  test('starts paused on the first frame', async () => {
     await openTake();
 
     await advanceTime(1000);
@@ -63,7 +63,7 @@ describe('the player', () => {
     expect(getPlayer()).toMatchObject({ playing: false, currentTime: 0 });
   });
 
-  it('plays, shows the time, and pauses', async () => {
+  test('plays, shows the time, and pauses', async () => {
     await openTake();
 
     await pressButton('Play');
@@ -74,7 +74,7 @@ describe('the player', () => {
     expect(screen.getByTestId('player-position')).toHaveTextContent('0:03');
   });
 
-  it('seeks with the scrubber', async () => {
+  test('seeks with the scrubber', async () => {
     await openTake();
 
     await dragSlider('Playback position', 42_000);
@@ -82,7 +82,7 @@ describe('the player', () => {
     expect(getPlayer().currentTime).toBe(42);
   });
 
-  it('starts over when played after the end', async () => {
+  test('starts over when played after the end', async () => {
     await openTake();
     await dragSlider('Playback position', 59_000);
     await pressButton('Play');
@@ -93,7 +93,7 @@ describe('the player', () => {
     expect(getPlayer()).toMatchObject({ playing: true, currentTime: 0 });
   });
 
-  it('enters full screen', async () => {
+  test('enters full screen', async () => {
     await openTake();
 
     await pressButton('Full screen');
@@ -101,7 +101,7 @@ describe('the player', () => {
     expect(getPlayer().isFullScreen).toBe(true);
   });
 
-  it('shows the error state when the file cannot be decoded', async () => {
+  test('shows the error state when the file cannot be decoded', async () => {
     await openTake();
 
     await performAction(() => getPlayer().emit('statusChange', { status: 'error' }));
@@ -110,7 +110,7 @@ describe('the player', () => {
     expect(getButton(FIRST_MOMENT)).toBeDisabled();
   });
 
-  it('corrects the length of a recovered take from its file', async () => {
+  test('corrects the length of a recovered take from its file', async () => {
     FakeVideoPlayer.durationSeconds = 62;
 
     const take = await openTake({ stopReason: 'recovered' });
@@ -120,7 +120,7 @@ describe('the player', () => {
 });
 
 describe('best moments', () => {
-  it.each([
+  test.each([
     [FIRST_MOMENT, 32.5],
     [SECOND_MOMENT, 10],
     [THIRD_MOMENT, 50],
@@ -132,7 +132,7 @@ describe('best moments', () => {
     expect(getPlayer()).toMatchObject({ playing: true, currentTime });
   });
 
-  it('seeks and plays when a chip is tapped before the video has loaded', async () => {
+  test('seeks and plays when a chip is tapped before the video has loaded', async () => {
     FakeVideoPlayer.loadDelayMs = 950;
     await openTake();
 
@@ -142,7 +142,7 @@ describe('best moments', () => {
     expect(getPlayer()).toMatchObject({ playing: true, currentTime: 32.5 });
   });
 
-  it('marks only the playing chip', async () => {
+  test('marks only the playing chip', async () => {
     await openTake();
 
     await pressButton(SECOND_MOMENT);
@@ -150,7 +150,7 @@ describe('best moments', () => {
     expect(screen.getAllByRole('button', { selected: true })).toEqual([getButton(SECOND_MOMENT)]);
   });
 
-  it('removes the mark when playback leaves the moment', async () => {
+  test('removes the mark when playback leaves the moment', async () => {
     await openTake();
     await pressButton(SECOND_MOMENT);
 
@@ -160,13 +160,13 @@ describe('best moments', () => {
     expect(getPlayer().playing).toBe(true);
   });
 
-  it('does not mark a moment at 0:00 before anything has played', async () => {
+  test('does not mark a moment at 0:00 before anything has played', async () => {
     await openTake({ getSampleChanges: undefined });
 
     expect(getButton(/^Best moment 1 at 0:00/)).not.toBeSelected();
   });
 
-  it('shows the script line that was spoken in the playing moment', async () => {
+  test('shows the script line that was spoken in the playing moment', async () => {
     await openTake();
 
     await pressButton(FIRST_MOMENT);
@@ -174,14 +174,14 @@ describe('best moments', () => {
     expect(screen.getByText(`“${createLine(6)}”`)).toBeOnTheScreen();
   });
 
-  it('gives a take under 5 s one moment, without "Play all"', async () => {
+  test('gives a take under 5 s one moment, without "Play all"', async () => {
     await openTake({ durationMs: 3000, getSampleChanges: () => ({ live: 40 }), events: [] });
 
     expect(getButton(/^Best moment/)).toHaveAccessibleName('Best moment 1 at 0:00, score 40');
     expect(queryButton('Play all')).toBeNull();
   });
 
-  it('names the weakest category when no moment reaches 60', async () => {
+  test('names the weakest category when no moment reaches 60', async () => {
     await openTake({ getSampleChanges: () => ({ live: 55, framing: 60, lighting: 20 }) });
 
     expect(screen.getByText(/Your weakest area: Lighting\.$/)).toBeOnTheScreen();
@@ -190,7 +190,7 @@ describe('best moments', () => {
 });
 
 describe('"Play all"', () => {
-  it('plays the moments back to back, best first, and stops', async () => {
+  test('plays the moments back to back, best first, and stops', async () => {
     await openTake();
     await pressButton('Play all');
 
@@ -203,7 +203,7 @@ describe('"Play all"', () => {
     expect(getButton('Play all')).toBeOnTheScreen();
   });
 
-  it('pauses on Stop', async () => {
+  test('pauses on Stop', async () => {
     await openTake();
     await pressButton('Play all');
 
@@ -212,7 +212,7 @@ describe('"Play all"', () => {
     expect(getPlayer().playing).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['a chip', () => pressButton(FIRST_MOMENT)],
     ['the scrubber', () => dragSlider('Playback position', 35_000)],
     ['the chart', () => sendChartGesture('chart-tap', [35])],
@@ -229,7 +229,7 @@ describe('"Play all"', () => {
     expect(getPlayer().currentTime).toBe(currentTime + 18);
   });
 
-  it('ignores a position that the player reports from before a seek', async () => {
+  test('ignores a position that the player reports from before a seek', async () => {
     await openTake();
     await pressButton('Play all');
     await advanceTime(5000);
@@ -247,7 +247,7 @@ describe('"Play all"', () => {
       await pressButton('Play all');
     });
 
-    it('moves on when the player reports only the end', async () => {
+    test('moves on when the player reports only the end', async () => {
       await advanceTime(4900);
 
       await performAction(() => getPlayer().emit('playToEnd'));
@@ -255,7 +255,7 @@ describe('"Play all"', () => {
       expect(getPlayer()).toMatchObject({ playing: true, currentTime: 32.5 });
     });
 
-    it('skips no moment when the player reports the last position and then the end', async () => {
+    test('skips no moment when the player reports the last position and then the end', async () => {
       await advanceTime(5000);
 
       await performAction(() => getPlayer().emit('playToEnd'));
@@ -266,7 +266,7 @@ describe('"Play all"', () => {
 });
 
 describe('the chart', () => {
-  it('summarizes the highest and lowest scores for screen readers', async () => {
+  test('summarizes the highest and lowest scores for screen readers', async () => {
     await openTake();
 
     expect(getChart()).toHaveAccessibleName(
@@ -274,7 +274,7 @@ describe('the chart', () => {
     );
   });
 
-  it('keeps a half-second dip of a 30-minute take', async () => {
+  test('keeps a half-second dip of a 30-minute take', async () => {
     await openTake({
       durationMs: 30 * 60_000,
       getSampleChanges: (tMs) => ({ live: tMs === 754_500 ? 12 : 90 }),
@@ -283,7 +283,7 @@ describe('the chart', () => {
     expect(getChart()).toHaveAccessibleName(/lowest 12 at 12:34/);
   });
 
-  it('seeks to a tap', async () => {
+  test('seeks to a tap', async () => {
     await openTake();
 
     await sendChartGesture('chart-tap', [15]);
@@ -291,7 +291,7 @@ describe('the chart', () => {
     expect(getPlayer().currentTime).toBe(15);
   });
 
-  it('follows a drag', async () => {
+  test('follows a drag', async () => {
     await openTake();
 
     await sendChartGesture('chart-drag', [5, 25, 45]);
@@ -299,7 +299,7 @@ describe('the chart', () => {
     expect(getPlayer().currentTime).toBe(45);
   });
 
-  it('clamps a drag beyond its edge to the length of the take', async () => {
+  test('clamps a drag beyond its edge to the length of the take', async () => {
     await openTake();
 
     await sendChartGesture('chart-drag', [5, 10, 70]);
@@ -309,7 +309,7 @@ describe('the chart', () => {
 });
 
 describe('coaching notes', () => {
-  it('plays from the timestamp of a note', async () => {
+  test('plays from the timestamp of a note', async () => {
     await openTake();
 
     await pressButton(NOTE);
@@ -317,13 +317,13 @@ describe('coaching notes', () => {
     expect(getPlayer()).toMatchObject({ playing: true, currentTime: 21.5 });
   });
 
-  it('says so when there are none', async () => {
+  test('says so when there are none', async () => {
     await openTake({ events: [] });
 
     expect(screen.getByText('Your crew had no notes on this take.')).toBeOnTheScreen();
   });
 
-  it('renders only the first rows of hundreds', async () => {
+  test('renders only the first rows of hundreds', async () => {
     const message = { role: 'director', code: 'tooDark', messageKey: 'coaching.tooDark' } as const;
     const events = Array.from({ length: 400 }, (_, index) => ({ ...message, tMs: index * 4000 }));
 

@@ -36,7 +36,7 @@ function delayResult<Value>(value: Value, delayMs: number): Promise<Value> {
 }
 
 describe('scores', () => {
-  it.each([
+  test.each([
     [80, '+6 on last take'],
     [90, '−4 on last take'],
     [86, 'Same as last take'],
@@ -49,7 +49,7 @@ describe('scores', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it('makes no comparison with a take of another script', async () => {
+  test('makes no comparison with a take of another script', async () => {
     const { id: scriptId } = await storeScript(phone);
     await storeTake(phone, { scriptId: (await storeScript(phone)).id, createdAt: START_TIME - 1 });
 
@@ -58,7 +58,7 @@ describe('scores', () => {
     expect(screen.queryByText(/last take/)).toBeNull();
   });
 
-  it("explains a bar from the take's own data", async () => {
+  test("explains a bar from the take's own data", async () => {
     await openReview(phone, await storeTake(phone, { getSampleChanges: addTwoPauses }));
 
     await pressButton('Delivery: 84');
@@ -67,7 +67,7 @@ describe('scores', () => {
     expect(screen.getByText('−16')).toBeOnTheScreen();
   });
 
-  it('closes an explanation on a second tap', async () => {
+  test('closes an explanation on a second tap', async () => {
     await openReview(phone, await storeTake(phone, { getSampleChanges: addTwoPauses }));
     await pressButton('Delivery: 84');
 
@@ -76,7 +76,7 @@ describe('scores', () => {
     expect(screen.queryByText('2 long pauses')).toBeNull();
   });
 
-  it('explains a full score', async () => {
+  test('explains a full score', async () => {
     await openReview(phone, await storeTake(phone));
 
     await pressButton('Framing: 100');
@@ -84,7 +84,7 @@ describe('scores', () => {
     expect(screen.getByText('Nothing cost you points here.')).toBeOnTheScreen();
   });
 
-  it('explains why audio is not scored', async () => {
+  test('explains why audio is not scored', async () => {
     const getSampleChanges = () => ({ audio: null, dbfs: null, voiced: false });
     await openReview(phone, await storeTake(phone, { getSampleChanges }));
 
@@ -93,7 +93,7 @@ describe('scores', () => {
     expect(screen.getByText(/60% framing and 40% lighting/)).toBeOnTheScreen();
   });
 
-  it('suggests the fix that gains the most points, with its evidence', async () => {
+  test('suggests the fix that gains the most points, with its evidence', async () => {
     const getSampleChanges = (tMs: number) => ({ ...addTwoPauses(tMs), ...dimFirstHalf(tMs) });
 
     await openReview(phone, await storeTake(phone, { getSampleChanges }));
@@ -105,7 +105,7 @@ describe('scores', () => {
     expect(screen.queryByText('Keep your pauses short')).toBeNull();
   });
 
-  it('praises a take with nothing worth fixing', async () => {
+  test('praises a take with nothing worth fixing', async () => {
     await openReview(phone, await storeTake(phone));
 
     expect(screen.getByText('That’s a keeper')).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe('scores', () => {
 });
 
 describe('states', () => {
-  it('shows progress while the take is analyzed, and then its scores', async () => {
+  test('shows progress while the take is analyzed, and then its scores', async () => {
     const { listSamples } = phone.repository;
     jest
       .spyOn(phone.repository, 'listSamples')
@@ -128,14 +128,14 @@ describe('states', () => {
     expect(readTotal().grade).toBe('A');
   });
 
-  it('shows "—" for the total and the four bars of a failed take', async () => {
+  test('shows "—" for the total and the four bars of a failed take', async () => {
     await openReview(phone, await storeFailedTake(phone));
 
     expect(screen.getByText('Video saved, scores unavailable')).toBeOnTheScreen();
     expect(screen.getAllByText('—')).toHaveLength(5);
   });
 
-  it('plays the video of a failed take', async () => {
+  test('plays the video of a failed take', async () => {
     await openReview(phone, await storeFailedTake(phone));
 
     await pressButton('Play');
@@ -143,7 +143,7 @@ describe('states', () => {
     expect(getPlayer().playing).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['durationLimit', /^Stopped at the 30-minute limit/],
     ['storage', /running out of space/],
     ['interruption', /^Stopped by an interruption/],
@@ -154,13 +154,13 @@ describe('states', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it('gives no reason when the user stopped the take', async () => {
+  test('gives no reason when the user stopped the take', async () => {
     await openReview(phone, await storeTake(phone));
 
     expect(screen.queryByText(/^(Stopped|Recovered)/)).toBeNull();
   });
 
-  it('leads from a missing take back to the Scripts list', async () => {
+  test('leads from a missing take back to the Scripts list', async () => {
     await renderApp(phone, '/take/unknown');
     expect(screen.getByText('Take not found')).toBeOnTheScreen();
 
@@ -169,7 +169,7 @@ describe('states', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it.each(['getTake', 'listSamples'] as const)('offers a retry when %s fails', async (method) => {
+  test.each(['getTake', 'listSamples'] as const)('offers a retry when %s fails', async (method) => {
     const take = await storeTake(phone);
     jest.spyOn(phone.repository, method).mockRejectedValueOnce(new Error('I/O error.'));
     await openReview(phone, take);
@@ -190,17 +190,17 @@ describe.each([
     await openReview(phone, take);
   });
 
-  it('shows the player error with the scores', () => {
+  test('shows the player error with the scores', () => {
     expect(screen.getByText('This video can’t be played')).toBeOnTheScreen();
     expect(readTotal()).toEqual({ score: 100, grade: 'A' });
   });
 
-  it('cannot be saved or shared', () => {
+  test('cannot be saved or shared', () => {
     expect(getButton('Save to gallery')).toBeDisabled();
     expect(getButton('Share')).toBeDisabled();
   });
 
-  it('can be deleted', async () => {
+  test('can be deleted', async () => {
     await pressButton('Delete take');
     await pressButton('Delete');
 
@@ -210,7 +210,7 @@ describe.each([
 });
 
 describe('Save to gallery', () => {
-  it('copies the video only on request, and shows the take as saved', async () => {
+  test('copies the video only on request, and shows the take as saved', async () => {
     const take = await storeTake(phone);
     await openReview(phone, take);
     expect(phone.disk.galleryPaths).toEqual([]);
@@ -221,7 +221,7 @@ describe('Save to gallery', () => {
     expect(getButton('Saved')).toBeOnTheScreen();
   });
 
-  it('ignores a second tap while it is saving', async () => {
+  test('ignores a second tap while it is saving', async () => {
     jest.spyOn(phone.disk.media, 'saveToGallery').mockReturnValue(new Promise(() => {}));
     await openReview(phone, await storeTake(phone));
 
@@ -230,7 +230,7 @@ describe('Save to gallery', () => {
     expect(getButton('Saving…')).toBeDisabled();
   });
 
-  it('shows a toast and keeps the take when access is denied', async () => {
+  test('shows a toast and keeps the take when access is denied', async () => {
     phone.disk.isGalleryAllowed = false;
     await openReview(phone, await storeTake(phone));
 
@@ -240,7 +240,7 @@ describe('Save to gallery', () => {
     expect(await listStoredTakes(phone)).toMatchObject([{ savedToGallery: false }]);
   });
 
-  it('can be tried again after a failure', async () => {
+  test('can be tried again after a failure', async () => {
     jest.spyOn(phone.disk.media, 'saveToGallery').mockRejectedValueOnce(new Error('Disk full.'));
     await openReview(phone, await storeTake(phone));
     await pressButton('Save to gallery');
@@ -251,7 +251,7 @@ describe('Save to gallery', () => {
     expect(phone.disk.galleryPaths).toHaveLength(1);
   });
 
-  it('asks before saving a second copy', async () => {
+  test('asks before saving a second copy', async () => {
     await openReview(phone, await storeTake(phone, { savedToGallery: true }));
 
     await pressButton('Saved');
@@ -264,7 +264,7 @@ describe('Save to gallery', () => {
 });
 
 describe('Share', () => {
-  it('hands the video to the share sheet', async () => {
+  test('hands the video to the share sheet', async () => {
     const take = await storeTake(phone);
     await openReview(phone, take);
 
@@ -273,7 +273,7 @@ describe('Share', () => {
     expect(phone.disk.sharedPaths).toEqual([take.filePath]);
   });
 
-  it('shows a toast when the sheet cannot open', async () => {
+  test('shows a toast when the sheet cannot open', async () => {
     jest.spyOn(phone.disk.media, 'shareVideo').mockRejectedValue(new Error('No activity.'));
     await openReview(phone, await storeTake(phone));
 
@@ -285,7 +285,7 @@ describe('Share', () => {
 });
 
 describe('Delete', () => {
-  it('keeps the take when the confirmation is cancelled', async () => {
+  test('keeps the take when the confirmation is cancelled', async () => {
     await openReview(phone, await storeTake(phone));
 
     await pressButton('Delete take');
@@ -294,7 +294,7 @@ describe('Delete', () => {
     expect(await listStoredTakes(phone)).toHaveLength(1);
   });
 
-  it('keeps the take and its video when the write fails', async () => {
+  test('keeps the take and its video when the write fails', async () => {
     const take = await storeTake(phone);
     jest.spyOn(phone.repository, 'deleteTakes').mockRejectedValue(new Error('I/O error.'));
     await openReview(phone, take);
@@ -309,7 +309,7 @@ describe('Delete', () => {
 });
 
 describe('Retake and Back', () => {
-  it('opens the camera with the same script', async () => {
+  test('opens the camera with the same script', async () => {
     await openReview(phone, await storeTake(phone, { scriptId: (await storeScript(phone)).id }));
 
     await pressButton('Retake');
@@ -317,7 +317,7 @@ describe('Retake and Back', () => {
     expect(readCurrentLine()).toBe(createLine(1));
   });
 
-  it('opens the camera without a script once that is deleted', async () => {
+  test('opens the camera without a script once that is deleted', async () => {
     const script = await storeScript(phone);
     const take = await storeTake(phone, { scriptId: script.id });
     await phone.repository.deleteScript(script.id);
@@ -329,7 +329,7 @@ describe('Retake and Back', () => {
     expect(screen.queryByTestId('prompter')).toBeNull();
   });
 
-  it('goes back from a new take to the editor, not to the camera', async () => {
+  test('goes back from a new take to the editor, not to the camera', async () => {
     const script = await storeScript(phone);
     await renderApp(phone);
     await pressButton(script.title);

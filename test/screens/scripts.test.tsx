@@ -29,7 +29,7 @@ beforeEach(() => {
 });
 
 describe('the Scripts list', () => {
-  it('lists the newest edit first', async () => {
+  test('lists the newest edit first', async () => {
     await storeScript(phone, { title: 'Topic B', updatedAt: START_TIME - 2000 });
     await storeScript(phone, { title: 'Topic C', updatedAt: START_TIME - 1000 });
     await storeScript(phone, { title: 'Topic A', updatedAt: START_TIME - 3000 });
@@ -39,7 +39,7 @@ describe('the Scripts list', () => {
     expect(screen.getAllByText(/^Topic/).map(readText)).toEqual(['Topic C', 'Topic B', 'Topic A']);
   });
 
-  it('shows the first spoken line of a script', async () => {
+  test('shows the first spoken line of a script', async () => {
     await storeScript(phone, { body: '\n[Smile]\nHello there\nGoodbye' });
 
     await renderApp(phone);
@@ -47,7 +47,7 @@ describe('the Scripts list', () => {
     expect(within(getButton('Channel intro')).getByText('Hello there')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [0, 'Edited today'],
     [1, 'Edited yesterday'],
     [5, 'Edited Jun 10'],
@@ -60,7 +60,7 @@ describe('the Scripts list', () => {
     expect(screen.getByText(`10 lines · 1:00 · ${date}`)).toBeOnTheScreen();
   });
 
-  it("shows the best score of a script's takes", async () => {
+  test("shows the best score of a script's takes", async () => {
     const script = await storeScript(phone);
     for (const totalScore of [71, 88, 80])
       await storeTake(phone, { scriptId: script.id, totalScore });
@@ -70,7 +70,7 @@ describe('the Scripts list', () => {
     expect(screen.getByText('Best 88')).toBeOnTheScreen();
   });
 
-  it('keeps "Record without script" once there are scripts', async () => {
+  test('keeps "Record without script" once there are scripts', async () => {
     await storeScript(phone);
     await renderApp(phone);
 
@@ -79,7 +79,7 @@ describe('the Scripts list', () => {
     expect(screen).toHavePathnameWithParams('/camera');
   });
 
-  it('puts "New script" in the header on iOS and over the list on Android', async () => {
+  test('puts "New script" in the header on iOS and over the list on Android', async () => {
     await storeScript(phone);
 
     await renderApp(phone);
@@ -90,7 +90,7 @@ describe('the Scripts list', () => {
     expect(isInHeader).toBe(Platform.OS === 'ios');
   });
 
-  it('opens an empty editor from "New script"', async () => {
+  test('opens an empty editor from "New script"', async () => {
     await storeScript(phone);
     await renderApp(phone);
 
@@ -99,7 +99,7 @@ describe('the Scripts list', () => {
     expect(screen.getByLabelText('Script')).toHaveDisplayValue('');
   });
 
-  it('records a script from its long-press menu', async () => {
+  test('records a script from its long-press menu', async () => {
     await storeScript(phone);
     await renderApp(phone);
 
@@ -109,7 +109,7 @@ describe('the Scripts list', () => {
     expect(readCurrentLine()).toBe(createLine(1));
   });
 
-  it('loads more scripts at the end of the list', async () => {
+  test('loads more scripts at the end of the list', async () => {
     for (let index = 0; index < 30; index++) await storeScript(phone);
     await renderApp(phone);
     const getFirstRow = () => screen.getAllByText('Channel intro')[0];
@@ -120,7 +120,7 @@ describe('the Scripts list', () => {
     expect(getLoadedRows(getFirstRow())).toHaveLength(30);
   });
 
-  it('shows a skeleton while the scripts load', async () => {
+  test('shows a skeleton while the scripts load', async () => {
     jest.spyOn(phone.repository, 'listScripts').mockReturnValue(new Promise(() => {}));
 
     await renderApp(phone);
@@ -129,7 +129,7 @@ describe('the Scripts list', () => {
     expect(screen.queryByText('Add sample script')).toBeNull();
   });
 
-  it('offers a retry after a read error', async () => {
+  test('offers a retry after a read error', async () => {
     await storeScript(phone);
     jest.spyOn(phone.repository, 'listScripts').mockRejectedValueOnce(new Error('I/O error.'));
     await renderApp(phone);
@@ -140,7 +140,7 @@ describe('the Scripts list', () => {
     expect(screen.getByText('Channel intro')).toBeOnTheScreen();
   });
 
-  it('lets the user add the sample again after a failed write', async () => {
+  test('lets the user add the sample again after a failed write', async () => {
     jest.spyOn(phone.repository, 'upsertScript').mockRejectedValueOnce(new Error('Disk full.'));
     await renderApp(phone);
     await pressButton('Add sample script');
@@ -168,7 +168,7 @@ describe('deleting a script', () => {
     await performAction(() => fireEvent(getButton('Channel intro'), 'accessibilityAction', event));
   }
 
-  it.each([
+  test.each([
     ['the button behind a swipe', pressSwipeButton],
     ['the long-press menu', selectMenuItem],
     ['the accessibility action', runAccessibilityAction],
@@ -184,7 +184,7 @@ describe('deleting a script', () => {
     expect(await listStoredScripts(phone)).toEqual([]);
   });
 
-  it('keeps the script when the confirmation is cancelled', async () => {
+  test('keeps the script when the confirmation is cancelled', async () => {
     await storeScript(phone);
     await renderApp(phone);
 
@@ -194,7 +194,7 @@ describe('deleting a script', () => {
     expect(await listStoredScripts(phone)).toHaveLength(1);
   });
 
-  it("keeps the script's takes, unlinked", async () => {
+  test("keeps the script's takes, unlinked", async () => {
     const take = await storeTake(phone, { scriptId: (await storeScript(phone)).id });
     await renderApp(phone);
 
@@ -205,7 +205,7 @@ describe('deleting a script', () => {
     expect(phone.disk.entries.has(take.filePath)).toBe(true);
   });
 
-  it('keeps the row and shows a toast when the write fails', async () => {
+  test('keeps the row and shows a toast when the write fails', async () => {
     await storeScript(phone);
     jest.spyOn(phone.repository, 'deleteScript').mockRejectedValue(new Error('Disk full.'));
     await renderApp(phone);
@@ -227,7 +227,7 @@ describe('the latest take card', () => {
     return latestTake;
   }
 
-  it('is absent without takes', async () => {
+  test('is absent without takes', async () => {
     await storeScript(phone);
 
     await renderApp(phone);
@@ -235,14 +235,14 @@ describe('the latest take card', () => {
     expect(screen.queryByText('Latest take')).toBeNull();
   });
 
-  it('shows the score and its change since the take before', async () => {
+  test('shows the score and its change since the take before', async () => {
     await renderWithTwoTakes();
 
     expect(screen.getByLabelText('Score 86, grade B')).toBeOnTheScreen();
     expect(screen.getByText('+6 on last take')).toBeOnTheScreen();
   });
 
-  it('says so when the take has no scores', async () => {
+  test('says so when the take has no scores', async () => {
     await storeFailedTake(phone);
 
     await renderApp(phone);
@@ -250,7 +250,7 @@ describe('the latest take card', () => {
     expect(screen.getByText('No scores')).toBeOnTheScreen();
   });
 
-  it('opens the review', async () => {
+  test('opens the review', async () => {
     const take = await renderWithTwoTakes();
 
     await pressButton('Review');
@@ -258,7 +258,7 @@ describe('the latest take card', () => {
     expect(screen).toHavePathname(`/take/${take.id}`);
   });
 
-  it('records again with the same script', async () => {
+  test('records again with the same script', async () => {
     await renderWithTwoTakes();
 
     await pressButton('Record again');

@@ -47,7 +47,7 @@ describe('language', () => {
     await selectOption(name);
   }
 
-  it.each([
+  test.each([
     ['한국어', 'ko'],
     ['日本語', 'ja'],
     ['简体中文', 'zh-Hans'],
@@ -62,7 +62,7 @@ describe('language', () => {
     expect(screen.queryByText('Default pace')).toBeNull();
   });
 
-  it('survives a restart on a device with another language', async () => {
+  test('survives a restart on a device with another language', async () => {
     await openSettings();
     await selectLanguage('日本語');
 
@@ -72,7 +72,7 @@ describe('language', () => {
     expect(screen.queryByText('Add sample script')).toBeNull();
   });
 
-  it('shows the coaching events of an earlier take in the current language', async () => {
+  test('shows the coaching events of an earlier take in the current language', async () => {
     await storeTake(phone, {
       events: [{ tMs: 2000, role: 'director', code: 'tooDark', messageKey: 'coaching.tooDark' }],
     });
@@ -86,7 +86,7 @@ describe('language', () => {
     expect(screen.queryByText('Add light in front')).toBeNull();
   });
 
-  it('formats dates in the current language', async () => {
+  test('formats dates in the current language', async () => {
     await storeScript(phone, { updatedAt: new Date(2026, 2, 4).getTime() });
     await openSettings();
 
@@ -104,7 +104,7 @@ describe('default pace', () => {
     await closeSheet();
   }
 
-  it('applies to a new script', async () => {
+  test('applies to a new script', async () => {
     await openSettings();
     await changeDefaultPace(170);
     await goBack();
@@ -114,7 +114,7 @@ describe('default pace', () => {
     expect(screen.getByText('170 wpm')).toBeOnTheScreen();
   });
 
-  it('leaves existing scripts at their own pace', async () => {
+  test('leaves existing scripts at their own pace', async () => {
     await storeScript(phone, { wpm: 140 });
     await openSettings();
 
@@ -123,7 +123,7 @@ describe('default pace', () => {
     expect(await listStoredScripts(phone)).toMatchObject([{ wpm: 140 }]);
   });
 
-  it.each([
+  test.each([
     ['by dragging', dragSlider],
     ['with a screen reader', adjustSlider],
   ])('survives a restart when it is set %s', async (_name, changeSlider) => {
@@ -141,7 +141,7 @@ describe('recording settings', () => {
     await storeScript(phone);
   });
 
-  it.each([
+  test.each([
     ['Face brackets', 'face-brackets'],
     ['Eyeline guide', 'eyeline-guide'],
     ['Thirds grid', 'thirds-grid'],
@@ -156,7 +156,7 @@ describe('recording settings', () => {
     expect(screen.queryByTestId(testId)).toBeNull();
   });
 
-  it("keeps an overlay's default when its chip is toggled on the Camera screen", async () => {
+  test("keeps an overlay's default when its chip is toggled on the Camera screen", async () => {
     await renderApp(phone, '/camera');
 
     await toggleChip('Thirds grid');
@@ -165,7 +165,7 @@ describe('recording settings', () => {
     expect(isSwitchOn('Thirds grid')).toBe(true);
   });
 
-  it('silences the Director at once', async () => {
+  test('silences the Director at once', async () => {
     phone.camera.face = DARK_FACE;
     await openSettings();
 
@@ -176,7 +176,7 @@ describe('recording settings', () => {
     expect(screen.queryByTestId('director-message')).toBeNull();
   });
 
-  it('starts recording without delay once the countdown is off', async () => {
+  test('starts recording without delay once the countdown is off', async () => {
     await openSettings();
     await selectOption('Off');
     await goToCamera();
@@ -186,7 +186,7 @@ describe('recording settings', () => {
     expect(phone.camera.recordings).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ['Face brackets', false],
     ['Eyeline guide', false],
     ['Thirds grid', false],
@@ -204,7 +204,7 @@ describe('recording settings', () => {
     expect(isSwitchOn(name)).toBe(isOn);
   });
 
-  it.each(['Large', '5 s'])('keeps the option "%s" after a restart', async (name) => {
+  test.each(['Large', '5 s'])('keeps the option "%s" after a restart', async (name) => {
     await openSettings();
 
     await selectOption(name);
@@ -213,14 +213,14 @@ describe('recording settings', () => {
     expect(screen.getByRole('radio', { name })).toBeChecked();
   });
 
-  it('gives a switch the label prop that its native view reads', async () => {
+  test('gives a switch the label prop that its native view reads', async () => {
     await openSettings();
 
     // Unlike View and Pressable, Switch does not convert aria-label to accessibilityLabel.
     expect(getSwitch('Director')).toHaveProp('accessibilityLabel', 'Director');
   });
 
-  it('reverts a change and shows a toast when the write fails', async () => {
+  test('reverts a change and shows a toast when the write fails', async () => {
     const writeSettings = jest.spyOn(phone.repository, 'writeSettings');
     await openSettings();
     writeSettings.mockRejectedValue(new Error('Disk full.'));
@@ -233,7 +233,7 @@ describe('recording settings', () => {
 });
 
 describe('storage', () => {
-  it('has nothing to delete without takes', async () => {
+  test('has nothing to delete without takes', async () => {
     await openSettings();
 
     expect(screen.getByText('No takes stored')).toBeOnTheScreen();
@@ -247,12 +247,12 @@ describe('storage', () => {
       await openSettings();
     });
 
-    it('shows their count and size', () => {
+    test('shows their count and size', () => {
       expect(screen.getByText('2 takes')).toBeOnTheScreen();
       expect(screen.getByText('1.5 GB')).toBeOnTheScreen();
     });
 
-    it('deletes them with their files, and keeps the scripts', async () => {
+    test('deletes them with their files, and keeps the scripts', async () => {
       await pressButton('Delete all takes');
       await pressButton('Delete');
 
@@ -261,7 +261,7 @@ describe('storage', () => {
       expect(await listStoredScripts(phone)).toHaveLength(1);
     });
 
-    it('keeps them when the confirmation is cancelled', async () => {
+    test('keeps them when the confirmation is cancelled', async () => {
       await pressButton('Delete all takes');
       await pressButton('Cancel');
 
@@ -271,7 +271,7 @@ describe('storage', () => {
 });
 
 describe('about', () => {
-  it('explains the weight of each category', async () => {
+  test('explains the weight of each category', async () => {
     await openSettings();
 
     await pressButton('How scoring works');
@@ -281,13 +281,13 @@ describe('about', () => {
     }
   });
 
-  it('shows the version', async () => {
+  test('shows the version', async () => {
     await openSettings();
 
     expect(screen.getByText(appConfig.expo.version)).toBeOnTheScreen();
   });
 
-  it('shows the privacy statement', async () => {
+  test('shows the privacy statement', async () => {
     await openSettings();
 
     expect(screen.getByText('Nothing leaves this phone')).toBeOnTheScreen();

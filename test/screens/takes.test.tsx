@@ -30,7 +30,7 @@ function readRowScores(): number[] {
 }
 
 describe('the Takes list', () => {
-  it('offers to record when there are no takes', async () => {
+  test('offers to record when there are no takes', async () => {
     await renderApp(phone, '/takes');
 
     await pressButton('Record');
@@ -38,7 +38,7 @@ describe('the Takes list', () => {
     expect(screen).toHavePathnameWithParams('/camera');
   });
 
-  it('groups takes by day, newest first', async () => {
+  test('groups takes by day, newest first', async () => {
     const dayCounts = { 70: 5, 71: 1, 72: 0.1, 73: 0 };
     for (const [score, dayCount] of Object.entries(dayCounts)) {
       const createdAt = START_TIME - dayCount * DAY_MS;
@@ -55,7 +55,7 @@ describe('the Takes list', () => {
     ]);
   });
 
-  it('shows the script title, time, duration and grade of a take', async () => {
+  test('shows the script title, time, duration and grade of a take', async () => {
     const { id: scriptId } = await storeScript(phone);
     await storeTake(phone, { scriptId, durationMs: 75_000, totalScore: 84, grade: 'B' });
 
@@ -67,7 +67,7 @@ describe('the Takes list', () => {
     }
   });
 
-  it("marks only the best of a script's takes", async () => {
+  test("marks only the best of a script's takes", async () => {
     const { id: scriptId } = await storeScript(phone);
     for (const totalScore of [75, 91, 82]) await storeTake(phone, { scriptId, totalScore });
 
@@ -76,7 +76,7 @@ describe('the Takes list', () => {
     expect(getButton('Best take')).toHaveTextContent(/Score 91/);
   });
 
-  it('marks a take after it is saved from its review', async () => {
+  test('marks a take after it is saved from its review', async () => {
     await storeTake(phone);
     await renderApp(phone, '/takes');
     expect(screen.queryByText('Saved')).toBeNull();
@@ -88,7 +88,7 @@ describe('the Takes list', () => {
     expect(within(screen.getByTestId('take-row')).getByText('Saved')).toBeOnTheScreen();
   });
 
-  it('lists a failed take without a thumbnail or a grade', async () => {
+  test('lists a failed take without a thumbnail or a grade', async () => {
     await storeFailedTake(phone);
     jest.spyOn(phone.disk.media, 'createThumbnail').mockRejectedValue(new Error('No frame.'));
 
@@ -97,7 +97,7 @@ describe('the Takes list', () => {
     expect(screen.getByTestId('take-row')).toHaveTextContent(/No scores.*—/);
   });
 
-  it('loads more takes at the end of the list', async () => {
+  test('loads more takes at the end of the list', async () => {
     for (let index = 0; index < 30; index++) await storeTake(phone, { durationMs: 1000 });
     await renderApp(phone, '/takes');
     expect(getLoadedRows(getRows()[0]).length).toBeLessThan(30);
@@ -107,7 +107,7 @@ describe('the Takes list', () => {
     expect(getLoadedRows(getRows()[0])).toHaveLength(30);
   });
 
-  it('shows a skeleton while the takes load', async () => {
+  test('shows a skeleton while the takes load', async () => {
     jest.spyOn(phone.repository, 'listTakes').mockReturnValue(new Promise(() => {}));
 
     await renderApp(phone, '/takes');
@@ -115,7 +115,7 @@ describe('the Takes list', () => {
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
-  it('offers a retry after a read error', async () => {
+  test('offers a retry after a read error', async () => {
     await storeTake(phone);
     jest.spyOn(phone.repository, 'listTakes').mockRejectedValueOnce(new Error('I/O error.'));
     await renderApp(phone, '/takes');
@@ -141,13 +141,13 @@ describe('the filter', () => {
     ['Channel intro', [81]],
     ['No script', [62]],
   ])('"%s"', (name, expectedScores) => {
-    it('shows only its takes', async () => {
+    test('shows only its takes', async () => {
       await selectOption(name);
 
       expect(readRowScores()).toEqual(expectedScores);
     });
 
-    it('is remembered after a restart', async () => {
+    test('is remembered after a restart', async () => {
       await selectOption(name);
 
       await restartApp(phone, '/takes');
@@ -157,7 +157,7 @@ describe('the filter', () => {
     });
   });
 
-  it('is reset once its script is deleted', async () => {
+  test('is reset once its script is deleted', async () => {
     await selectOption('Channel intro');
     await goBack();
     await phone.repository.deleteScript(scriptId);
@@ -168,7 +168,7 @@ describe('the filter', () => {
     expect(readRowScores()).toEqual([62, 81]);
   });
 
-  it('falls back to all takes when it cannot be read', async () => {
+  test('falls back to all takes when it cannot be read', async () => {
     await selectOption('Channel intro');
     await goBack();
     jest.spyOn(phone.services.keyValueStore, 'getItem').mockRejectedValue(new Error('I/O error.'));
@@ -178,7 +178,7 @@ describe('the filter', () => {
     expect(readRowScores()).toEqual([62, 81]);
   });
 
-  it('leads from no result back to all takes', async () => {
+  test('leads from no result back to all takes', async () => {
     await selectOption('Unrecorded');
     expect(screen.getByText('No matching takes')).toBeOnTheScreen();
 
@@ -187,7 +187,7 @@ describe('the filter', () => {
     expect(readRowScores()).toEqual([62, 81]);
   });
 
-  it('leads from no result to the camera with that script', async () => {
+  test('leads from no result to the camera with that script', async () => {
     await selectOption('Unrecorded');
 
     await pressButton('Record');
