@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, beforeEach, it } from 'node:test';
+import { after, afterEach, before, beforeEach, test } from 'node:test';
 
 import { SCENES } from '../dev/capture/simulated/scenes';
 import { replayScene } from '../dev/demo/replay-scene';
@@ -58,7 +58,7 @@ function watchNextSeek() {
   }));
 }
 
-it('coaches a 30-second take with both roles, then plays it beside a total that matches its bars', async () => {
+test('coaches a 30-second take with both roles, then plays it beside a total that matches its bars', async () => {
   await app.visit('/');
   await app.getButton('scripts.recordWithoutScript').click();
   await app.getButton('camera.start').click();
@@ -77,7 +77,7 @@ it('coaches a 30-second take with both roles, then plays it beside a total that 
   assert.ok(Math.abs(total - expectedTotal) <= 0.51, `total is ${total}, not ${expectedTotal}`);
 });
 
-it('writes a script, records it with the prompter and saves the take', async () => {
+test('writes a script, records it with the prompter and saves the take', async () => {
   await app.visit('/');
 
   await app.getButton('scripts.new').click();
@@ -93,7 +93,7 @@ it('writes a script, records it with the prompter and saves the take', async () 
   assert.match((await download).suggestedFilename(), /\.mp4$/);
 });
 
-it('seeks the video to the start of the tapped moment', async () => {
+test('seeks the video to the start of the tapped moment', async () => {
   // The demo take's highlights come from this replay.
   const [{ startMs }] = replayScene(SCENES.demo, null, 60_000).highlights;
   await app.visit('/take/demo-ready?demo=1');
@@ -106,7 +106,7 @@ it('seeks the video to the start of the tapped moment', async () => {
   await waitForVideoPosition(position + 0.5);
 });
 
-it('plays all moments back to back and stops at the end of the last', async () => {
+test('plays all moments back to back and stops at the end of the last', async () => {
   const { highlights } = replayScene(SCENES.demo, null, 60_000);
   await app.visit('/take/demo-ready?demo=1');
 
@@ -127,7 +127,7 @@ it('plays all moments back to back and stops at the end of the last', async () =
   );
 });
 
-it('seeks the video to a tapped point of the chart', async () => {
+test('seeks the video to a tapped point of the chart', async () => {
   await app.visit('/take/demo-ready?demo=1');
   const chart = page.getByRole('img', { name: /^Score over time/ });
   const seek = await watchNextSeek();
@@ -139,7 +139,7 @@ it('seeks the video to a tapped point of the chart', async () => {
   assert.ok(position > 26 && position < 30, `position is ${position}`);
 });
 
-it('keeps a script across a restart', async () => {
+test('keeps a script across a restart', async () => {
   await app.visit('/script/new');
   await app.getField('editor.bodyLabel').fill('Kept after a restart');
   await app.getText('editor.saved').waitFor();
@@ -149,7 +149,7 @@ it('keeps a script across a restart', async () => {
   assert.match(await page.getByTestId('script-row').innerText(), /Kept after a restart/);
 });
 
-it('deletes a script by swiping its row', async () => {
+test('deletes a script by swiping its row', async () => {
   await app.visit('/');
   await app.getButton('scripts.addSample').click();
   const { x, y, width, height } = await page.getByTestId('script-row').boundingBox();

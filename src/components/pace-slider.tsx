@@ -18,6 +18,7 @@ export function PaceSlider({ wpm, ...sliderProps }: PaceSliderProps): ReactNode 
   return (
     <Slider
       label={t('pace.label')}
+      valueText={t('pace.wpm', { wpm })}
       value={wpm}
       minimum={MIN_WPM}
       maximum={MAX_WPM}

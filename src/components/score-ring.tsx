@@ -8,6 +8,9 @@ import { useTheme } from '../theme/theme-scope';
 import { getScoreTone } from '../theme/tones';
 import { useAnimatedValue } from './ui/use-animated-value';
 
+/** Shown in place of a score or a grade that does not exist. */
+export const NO_SCORE = '—';
+
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 type ScoreRingProps = {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import presenterImage from '../../assets/presenter.jpg';
-import { BracketCorners } from './bracket-corners';
-import { Badge } from './ui/badge';
 import { useTranslation } from '../i18n/use-translation';
 import { FLOATING_SHADOW, PALETTES } from '../theme/roles';
+import { BracketCorners } from './bracket-corners';
+import { Badge } from './ui/badge';
 
 const ASPECT_RATIO = 600 / 790;
 

@@ -15,9 +15,18 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag: string) => mockKeepAwakeTags.add(tag),
   deactivateKeepAwake: async (tag: string) => mockKeepAwakeTags.delete(tag),
 }));
-jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: () =>
+    jest.requireActual('../../test/open-memory-database').openMemoryDatabase(),
+}));
 
 const services = createDeviceServices();
+
+test('opens one repository for every launch of the process', async () => {
+  const first = await services.openRepository();
+
+  expect(await services.openRepository()).toBe(first);
+});
 
 test('keeps the screen awake until the last caller releases it', () => {
   const releaseFirst = services.keepScreenAwake();

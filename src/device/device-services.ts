@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services/services';
+import type { Repository } from '../storage/repository';
 import { capture } from './capture';
 import { openRepository } from './database';
 import { files } from './files';
@@ -18,8 +19,11 @@ const HAPTIC_STYLES = {
 };
 
 export function createDeviceServices(): Services {
+  let repository: Repository | undefined;
+
   return {
-    openRepository,
+    // A retry after a render error must not put a second call queue on the same connection.
+    openRepository: async () => (repository ??= await openRepository()),
     keyValueStore: AsyncStorage,
     capture,
     permissions,

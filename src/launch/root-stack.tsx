@@ -24,7 +24,14 @@ export function RootStack(): ReactNode {
   };
   const largeTitleOptions =
     Platform.OS === 'ios'
-      ? { headerLargeTitleEnabled: true, headerLargeTitleStyle: largeTitleStyle }
+      ? {
+          headerLargeTitleEnabled: true,
+          headerLargeTitleStyle: largeTitleStyle,
+          // Before iOS 26 the bar would be transparent. From 26 on, a background hides the title.
+          ...(parseInt(Platform.Version, 10) < 26 && {
+            headerStyle: { backgroundColor: colors.background },
+          }),
+        }
       : { headerTitleStyle: largeTitleStyle };
 
   return (

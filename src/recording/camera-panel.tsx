@@ -7,7 +7,7 @@ import { IconButton } from '../components/ui/icon-button';
 import { ScrollScreen } from '../components/ui/scroll-screen';
 import { useTranslation } from '../i18n/use-translation';
 
-/** Takes the viewfinder's place while the camera cannot run. */
+/** Replaces the viewfinder while the camera cannot run. */
 export function CameraPanel({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();

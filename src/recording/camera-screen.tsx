@@ -39,7 +39,7 @@ function CameraContent({ scriptId }: CameraScreenProps): ReactNode {
   }
   if (access === 'cameraDenied') {
     const openSettings = (): void =>
-      void runWithErrorToast(permissions.openSystemSettings, 'errors.read');
+      void runWithErrorToast(permissions.openSystemSettings, 'camera.openSettingsFailed');
     return (
       <CameraPanel>
         <EmptyState

@@ -39,11 +39,11 @@ export const ScriptRow = memo(function ScriptRow({ script, now }: ScriptRowProps
   }
 
   function showMenu(): void {
-    const record = (): void => router.navigate(getCameraRoute(script.id));
+    const openCamera = (): void => router.navigate(getCameraRoute(script.id));
     showDialog({
       title: script.title,
       items: [
-        { icon: 'videoCamera', label: t('common.record'), onPress: record },
+        { icon: 'videoCamera', label: t('common.record'), onPress: openCamera },
         { icon: 'trash', label: t('common.delete'), isDestructive: true, onPress: confirmDeletion },
       ],
     });

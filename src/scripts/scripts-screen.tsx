@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,7 +93,7 @@ export function ScriptsScreen(): ReactNode {
 
   return (
     <View className="flex-1" onLayout={handleLayout}>
-      <Stack.Screen options={{ headerRight: () => <ScriptsHeaderActions /> }} />
+      <ScriptsHeaderActions />
       <FlatList
         data={scripts}
         keyExtractor={({ id }) => id}

@@ -11,22 +11,16 @@ export function PaceSheet({ onClose }: { onClose: () => void }): ReactNode {
   const [settings, changeSettings] = useSettings();
   const [wpm, setWpm] = useState(settings.defaultWpm);
 
-  function storePace(defaultWpm: number): void {
-    if (defaultWpm !== settings.defaultWpm) changeSettings({ defaultWpm });
-  }
-
-  function closeSheet(): void {
-    // A screen reader changes the value without ending a slide.
-    storePace(wpm);
-    onClose();
-  }
-
   return (
-    <Sheet title={t('settings.defaultPace')} onClose={closeSheet}>
+    <Sheet title={t('settings.defaultPace')} onClose={onClose}>
       <Text color="on-surface-variant" className="px-1">
         {t('settings.defaultPaceHint')}
       </Text>
-      <PaceCard wpm={wpm} onChange={setWpm} onCommit={storePace} />
+      <PaceCard
+        wpm={wpm}
+        onChange={setWpm}
+        onCommit={(defaultWpm) => changeSettings({ defaultWpm })}
+      />
     </Sheet>
   );
 }

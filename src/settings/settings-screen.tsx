@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import appConfig from '../../app.json';
+import { COACH_ROLES } from '../analysis/types';
 import { OVERLAY_ICONS, OVERLAYS, ROLE_ICONS } from '../components/domain-icons';
 import { Icon } from '../components/ui/icon';
 import { ListGroup } from '../components/ui/list-group';
@@ -51,7 +52,7 @@ export function SettingsScreen(): ReactNode {
         </ListGroup>
 
         <ListGroup title={t('settings.coaching')}>
-          {(['director', 'sound'] as const).map((role) => (
+          {COACH_ROLES.map((role) => (
             <SwitchRow
               key={role}
               icon={ROLE_ICONS[role]}

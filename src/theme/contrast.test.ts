@@ -70,7 +70,7 @@ function getContrast(textColor, backgroundColor) {
   return Math.min(...ratios);
 }
 
-it.each([
+test.each([
   ['#000000', '#ffffff', 21],
   ['#767676', '#ffffff', 4.54],
   ['#ffffff', '#00000000', 1],
@@ -84,7 +84,7 @@ describe.each(Object.entries(PALETTES))('the %s scheme', (_scheme, palette) => {
     ['buttons', BUTTON_PAIRS],
     ['text', TEXT_PAIRS],
   ])('%s', (_group, pairs) => {
-    it.each(pairs)('meets AA with %s on %s', (text, background) => {
+    test.each(pairs)('meets AA with %s on %s', (text, background) => {
       expect(getContrast(palette[text], palette[background])).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
   });
@@ -93,7 +93,7 @@ describe.each(Object.entries(PALETTES))('the %s scheme', (_scheme, palette) => {
 describe('the viewfinder, which is always dark', () => {
   const palette = PALETTES.dark;
 
-  it.each(VIEWFINDER_PAIRS)('meets AA with %s on %s', (text, background) => {
+  test.each(VIEWFINDER_PAIRS)('meets AA with %s on %s', (text, background) => {
     expect(getContrast(palette[text], palette[background])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 });

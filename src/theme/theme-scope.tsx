@@ -6,7 +6,7 @@ import { getRoleVariable, PALETTES, ROLE_NAMES, type ColorScheme, type Palette }
 
 type Theme = { scheme: ColorScheme; colors: Palette; maxFontScale: number };
 
-const DEFAULT_MAX_FONT_SCALE = 2;
+export const DEFAULT_MAX_FONT_SCALE = 2;
 
 const ThemeContext = createContext<Theme>({
   scheme: 'light',
@@ -20,7 +20,7 @@ export function useTheme(): Theme {
 
 type ThemeScopeProps = {
   scheme: ColorScheme;
-  /** Limits the system's text size where text is laid over video and cannot scroll. */
+  /** Limits the system's text size in a layout that cannot scroll. */
   maxFontScale?: number;
   children: ReactNode;
 };

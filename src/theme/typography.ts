@@ -13,7 +13,7 @@ const FONT_FAMILIES = {
   '800': 'NunitoSans_800ExtraBold',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-export type FontWeight = keyof typeof FONT_FAMILIES;
+type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 32, lineHeight: 40, weight: '800' },

@@ -93,6 +93,29 @@ describe('the player', () => {
     expect(getPlayer()).toMatchObject({ playing: true, currentTime: 0 });
   });
 
+  test('pauses in place after the system controls restart a video that had ended', async () => {
+    await openTake();
+    await performAction(() => getPlayer().emit('playToEnd'));
+    await performAction(() => getPlayer().play());
+    await advanceTime(3000);
+
+    await pressButton('Pause');
+
+    expect(getPlayer()).toMatchObject({ playing: false, currentTime: 3 });
+  });
+
+  test('still offers Pause while a seek buffers', async () => {
+    await openTake();
+    await pressButton('Play');
+
+    await performAction(() => {
+      getPlayer().emit('statusChange', { status: 'loading' });
+      getPlayer().emit('playingChange', { isPlaying: false });
+    });
+
+    expect(getButton('Pause')).toBeOnTheScreen();
+  });
+
   test('enters full screen', async () => {
     await openTake();
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { FlatList, Platform, type AppStateStatus } from 'react-native';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { FlatList, type AppStateStatus } from 'react-native';
 
 import type { FakePhone } from '../fakes/fake-phone';
 import { performAction } from '../render-app';
@@ -38,18 +38,13 @@ export async function toggleChip(name: Name) {
   await performAction(() => fireEvent.press(screen.getByRole('switch', { name })));
 }
 
-/** Role queries skip Android's native switch, so it is found by its label. */
-export function getSwitch(label: string) {
-  return screen.getByLabelText(label);
+export function isSwitchOn(name: string): boolean {
+  return screen.getByRole('switch', { name }).props.accessibilityState.checked;
 }
 
-export function isSwitchOn(label: string): boolean {
-  const { props } = getSwitch(label);
-  return Platform.OS === 'android' ? props.on : props.value;
-}
-
-export async function setSwitch(label: string, isOn: boolean) {
-  await performAction(() => fireEvent(getSwitch(label), 'valueChange', isOn));
+export async function setSwitch(name: string, isOn: boolean) {
+  const row = screen.getByRole('switch', { name, checked: !isOn });
+  await performAction(() => fireEvent.press(row));
 }
 
 /** Replaces the whole text of the field that has `label`. */
@@ -57,14 +52,27 @@ export async function enterText(label: string, text: string) {
   await performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-/** Changes a slider's value without ending a drag, as a screen reader does. */
+function getNativeSlider(label: string) {
+  return within(screen.getByLabelText(label)).getByTestId('native-slider');
+}
+
+/** Swipes up with a screen reader until the slider reaches `value`. */
 export async function adjustSlider(label: string, value: number) {
-  await performAction(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
+  const event = { nativeEvent: { actionName: 'increment' } };
+  for (
+    let swipeCount = 0;
+    swipeCount < 30 && getNativeSlider(label).props.value < value;
+    swipeCount++
+  ) {
+    await performAction(() =>
+      fireEvent(screen.getByLabelText(label), 'accessibilityAction', event),
+    );
+  }
 }
 
 export async function dragSlider(label: string, value: number) {
-  await adjustSlider(label, value);
-  await performAction(() => fireEvent(screen.getByLabelText(label), 'slidingComplete', value));
+  await performAction(() => fireEvent(getNativeSlider(label), 'valueChange', value));
+  await performAction(() => fireEvent(getNativeSlider(label), 'slidingComplete', value));
 }
 
 /** The system's back button or gesture. */

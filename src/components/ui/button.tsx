@@ -18,7 +18,7 @@ const VARIANTS = {
   link: { className: 'min-h-11 min-w-11 px-1', content: 'accent' },
 } as const satisfies Record<string, { className: string; content: Role }>;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -5,7 +5,7 @@ import type { IconName } from './icons';
 
 export type DialogAction = { label: string; onPress: () => void; isDestructive?: boolean };
 
-export type Confirmation = {
+type Confirmation = {
   title: string;
   message: string;
   action: DialogAction;
@@ -13,7 +13,7 @@ export type Confirmation = {
   scheme?: ColorScheme;
 };
 
-export type Menu = { title: string; items: (DialogAction & { icon: IconName })[] };
+type Menu = { title: string; items: (DialogAction & { icon: IconName })[] };
 
 /** One dialog at a time: iOS cannot present a modal while another one is being dismissed. */
 export const useDialogStore = create<{ dialog: Confirmation | Menu | null }>(() => ({

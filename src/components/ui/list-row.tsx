@@ -7,7 +7,10 @@ import type { IconName } from './icons';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export type ListRowProps = Pick<PressableProps, 'role' | 'aria-checked'> & {
+export type ListRowProps = Pick<
+  PressableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'accessibilityHint'
+> & {
   title: string;
   subtitle?: string;
   value?: string;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { TONES, type Tone } from '../../theme/tones';
 import { Icon } from './icon';
@@ -27,13 +27,15 @@ export function Notice({
   isSilent = false,
 }: NoticeProps): ReactNode {
   const { className, content } = TONES[tone];
+
+  useEffect(() => {
+    if (!isSilent) AccessibilityInfo.announceForAccessibility(message);
+  }, [isSilent, message]);
+
   return (
-    <View
-      aria-live={isSilent ? 'off' : 'polite'}
-      className={`max-w-full flex-row items-center gap-3 rounded-tile px-3.5 ${className}`}
-    >
+    <View className={`max-w-full flex-row items-center gap-3 rounded-tile px-3.5 ${className}`}>
       <Icon name={icon} color={content} />
-      <View className="shrink grow py-2.5">
+      <View className={`shrink py-2.5 ${action ? 'grow' : ''}`}>
         {title !== undefined && (
           <Text variant="label" color={content}>
             {title}

@@ -23,6 +23,7 @@ export function Sheet({ title, scheme, onClose, children }: SheetProps): ReactNo
           <Pressable accessible={false} onPress={onClose} className="absolute inset-0 bg-scrim" />
           <SlideIn distance={80} style={{ flexShrink: 1 }}>
             <View
+              collapsable={false}
               onAccessibilityEscape={onClose}
               className="shrink rounded-t-hero border-t border-surface-3 bg-background"
             >

@@ -13,7 +13,7 @@ const PULSE_MS = 900;
 
 type SkeletonProps = { rowCount: number; hasThumbnail?: boolean };
 
-/** Pulsing stand-ins for the rows of a list that is loading. */
+/** Pulsing placeholders for the rows of a list that is loading. */
 export function Skeleton({ rowCount, hasThumbnail = false }: SkeletonProps): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);

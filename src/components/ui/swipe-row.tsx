@@ -22,10 +22,11 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   const isOpen = useRef(false);
-  const hasDragged = useRef(false);
+  // True from the start of a drag until the row settles, so that releasing it is not a tap.
+  const isMoving = useRef(false);
 
   function handlePress(action: () => void): void {
-    if (hasDragged.current) return;
+    if (isMoving.current) return;
     if (isOpen.current) swipeable.current?.close();
     else action();
   }
@@ -34,11 +35,12 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (hasDragged.current = true)}
-      onSwipeableCloseStartDrag={() => (hasDragged.current = true)}
+      onSwipeableOpenStartDrag={() => (isMoving.current = true)}
+      onSwipeableCloseStartDrag={() => (isMoving.current = true)}
       onSwipeableWillOpen={() => (isOpen.current = true)}
       onSwipeableWillClose={() => (isOpen.current = false)}
-      onSwipeableClose={() => (hasDragged.current = false)}
+      onSwipeableOpen={() => (isMoving.current = false)}
+      onSwipeableClose={() => (isMoving.current = false)}
       renderRightActions={() => (
         <Touchable
           // Screen readers delete through the row's accessibility action.
@@ -60,7 +62,6 @@ export function SwipeRow(props: SwipeRowProps): ReactNode {
       <View className="rounded-card bg-surface-1">
         <Touchable
           testID={props.testID}
-          onPressIn={() => (hasDragged.current = false)}
           onPress={() => handlePress(props.onPress)}
           onLongPress={() => handlePress(props.onLongPress)}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { useTheme } from '../../theme/theme-scope';
 import { ListRow, type ListRowProps } from './list-row';
@@ -9,22 +9,26 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' 
   onChange: (isOn: boolean) => void;
 };
 
+/** The whole row is the control, since a native switch is smaller than a touch target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      aria-checked={isOn}
+      accessibilityHint={rowProps.subtitle}
+      onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          accessibilityLabel={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={rowProps.isDisabled}
-          hitSlop={12}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors[isOn ? 'on-accent' : 'on-panel']}
-          ios_backgroundColor={colors.outline}
-        />
+        <View aria-hidden className="pointer-events-none">
+          <Switch
+            value={isOn}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+            thumbColor={colors[isOn ? 'on-accent' : 'on-panel']}
+            ios_backgroundColor={colors.outline}
+          />
+        </View>
       }
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useTranslation } from '../../i18n/use-translation';
 import { useTheme } from '../../theme/theme-scope';
@@ -19,6 +19,8 @@ export function TextField({ label, variant, ...props }: TextFieldProps): ReactNo
       lineBreakStrategyIOS="hangul-word"
       placeholderTextColor={colors['on-surface-variant']}
       cursorColor={colors.accent}
+      // iOS colors the caret with this; Android would paint an opaque selection.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       textAlignVertical="top"
       style={[getTextStyle(variant, language), { color: colors['on-surface'] }]}
       {...props}

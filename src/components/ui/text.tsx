@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/theme-scope';
 import { getFontStyle, getTextStyle, type TextVariant } from '../../theme/typography';
 import { containsHangul, joinKoreanWords } from './korean-wrapping';
 
-export type TextProps = NativeTextProps & { variant?: TextVariant; color?: Role };
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: Role };
 
 export function Text({
   variant = 'body',

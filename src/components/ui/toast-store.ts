@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { TranslationKey } from '../../i18n/translate';
 
-export type Toast = { messageKey: TranslationKey; kind: 'success' | 'error' };
+type Toast = { messageKey: TranslationKey; kind: 'success' | 'error' };
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

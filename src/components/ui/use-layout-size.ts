@@ -3,7 +3,7 @@ import { Dimensions, type LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '../../lib/geometry';
 
-/** Returns a view's size and its `onLayout` handler. The window's size stands in until layout. */
+/** Returns a view's size and its `onLayout` handler. The window's size is used until layout. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {

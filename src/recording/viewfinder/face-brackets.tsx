@@ -1,22 +1,27 @@
 import { useEffect, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { scoreFraming } from '../../analysis/framing';
+import { scoreEyeLine, scoreFaceHeight, scorePlacement } from '../../analysis/framing';
 import { BracketCorners } from '../../components/bracket-corners';
-import { mapUprightToPreview } from '../../lib/geometry';
+import { mapUprightToPreview, type Rectangle } from '../../lib/geometry';
 import { useTheme } from '../../theme/theme-scope';
 import { getScoreTone } from '../../theme/tones';
 import { useController, useRecordingState } from '../controller-context';
 import type { GuideProps } from './guides';
 
-const GLIDE_MS = 400;
+const TRANSITION_MS = 400;
 const EMPTY_BOX = { x: 0, y: 0, width: 0, height: 0 };
+
+/** The framing score is a mean, which stays green while one check is far off. */
+function scoreWeakestCheck(box: Rectangle): number {
+  return Math.min(scoreFaceHeight(box), scoreEyeLine(box), scorePlacement(box));
+}
 
 /** Follows the store through a shared value, so that motion causes no React render. */
 function TrackingBrackets({ frameSize, viewSize }: GuideProps): ReactNode {
   const { colors } = useTheme();
   const { store } = useController();
-  const color = useRecordingState(({ face }) => getScoreTone(scoreFraming(face)));
+  const color = useRecordingState(({ face }) => getScoreTone(scoreWeakestCheck(face ?? EMPTY_BOX)));
   const box = useSharedValue(
     mapUprightToPreview(store.getState().face ?? EMPTY_BOX, frameSize, viewSize),
   );
@@ -25,7 +30,9 @@ function TrackingBrackets({ frameSize, viewSize }: GuideProps): ReactNode {
     () =>
       store.subscribe(({ face }, previous) => {
         if (face === null || face === previous.face) return;
-        box.set(withTiming(mapUprightToPreview(face, frameSize, viewSize), { duration: GLIDE_MS }));
+        box.set(
+          withTiming(mapUprightToPreview(face, frameSize, viewSize), { duration: TRANSITION_MS }),
+        );
       }),
     [store, box, frameSize, viewSize],
   );

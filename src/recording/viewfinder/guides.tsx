@@ -41,12 +41,17 @@ export function EyelineGuide({ frameSize, viewSize }: GuideProps): ReactNode {
   const cover = getCoverRectangle(frameSize, viewSize);
   const y = cover.y + TARGET_EYE_LINE * cover.height;
   return (
-    <Svg testID="eyeline-guide" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg
+      testID="eyeline-guide"
+      width="100%"
+      height={2}
+      style={{ position: 'absolute', top: y - 1 }}
+    >
       <Line
         x1={0}
         x2={viewSize.width}
-        y1={y}
-        y2={y}
+        y1={1}
+        y2={1}
         stroke={colors[color]}
         strokeWidth={1.5}
         strokeDasharray="7 7"

@@ -99,11 +99,7 @@ function LevelBar({ height }: { height: number }): ReactNode {
   const targetBottom = getScaleRatio(TARGET_PEAK_DBFS.minimum) * height;
 
   return (
-    <View
-      testID="level-bar"
-      className="mx-[3px] w-2.5 overflow-hidden rounded-full bg-panel-track"
-      style={{ height }}
-    >
+    <View className="mx-[3px] w-2.5 overflow-hidden rounded-full bg-panel-track" style={{ height }}>
       <View
         className="absolute inset-x-0 bg-success opacity-40"
         style={{ top: targetTop, bottom: targetBottom }}
@@ -114,23 +110,25 @@ function LevelBar({ height }: { height: number }): ReactNode {
 }
 
 function LevelReadout(): ReactNode {
+  const { t } = useTranslation();
   const text = useRecordingState(({ sample }) => formatDecibels(sample?.dbfs ?? FLOOR_DBFS));
   return (
-    <Text variant="tag" color="on-panel" allowFontScaling={false} className="pt-2 text-center">
-      {text}
-    </Text>
+    <View accessible aria-label={t('camera.meter')} aria-valuetext={`${text} dB`} className="pt-2">
+      <Text variant="tag" color="on-panel" allowFontScaling={false} className="text-center">
+        {text}
+      </Text>
+    </View>
   );
 }
 
 export function LevelMeter({ height }: { height: number }): ReactNode {
-  const { t } = useTranslation();
   const isShown = useRecordingState(
     ({ session, isMeterLost }) => session?.hasMeter && !isMeterLost,
   );
   if (!isShown) return null;
 
   return (
-    <View aria-label={t('camera.meter')} className="rounded-card bg-panel px-1.5 py-2">
+    <View className="rounded-card bg-panel px-1.5 py-2">
       <View className="items-end pb-1">
         <ClipMarker />
       </View>

@@ -18,7 +18,7 @@ function Progress({ label }: { label: string }): ReactNode {
   );
 }
 
-/** The waits while the camera starts and the take is saved. */
+/** Shows progress while the camera starts or the take is saved. */
 export function PhaseOverlay(): ReactNode {
   const { t } = useTranslation();
   const phase = useRecordingState((state) => state.phase);

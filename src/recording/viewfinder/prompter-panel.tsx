@@ -13,7 +13,7 @@ import { joinPageText, PrompterText } from './prompter-text';
 /** As a share of the panel's width, so that a row holds as many words on every phone. */
 const FONT_SIZE_RATIOS = { small: 0.058, medium: 0.072, large: 0.09 };
 /** The space that the padding, the next line and the footer take from the text. */
-const CHROME = { width: 32, height: 70 };
+const NON_TEXT_SIZE = { width: 32, height: 70 };
 
 function PrompterContent({ maxSize: { width, height } }: { maxSize: Size }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ function PrompterContent({ maxSize: { width, height } }: { maxSize: Size }): Rea
 
   const [pages = [], nextLinePages = []] = useMemo(() => {
     const layout = {
-      area: { width: width - CHROME.width, height: height - CHROME.height },
+      area: { width: width - NON_TEXT_SIZE.width, height: height - NON_TEXT_SIZE.height },
       fontSize: Math.round(width * FONT_SIZE_RATIOS[textSize]),
       isJapanese: parsedScript.isJapanese,
     };

@@ -56,11 +56,11 @@ export function Viewfinder({ hasMicrophone }: { hasMicrophone: boolean }): React
           <View className="pointer-events-none flex-1 items-center justify-end">
             <View className="absolute inset-x-0 bottom-0 flex-row items-end justify-between">
               <ScoreBadge isCompact={isCompact} />
-              <LevelMeter height={isCompact ? 84 : 170} />
+              <LevelMeter height={isCompact ? 72 : 170} />
             </View>
             <Countdown size={isCompact ? 72 : 96} />
           </View>
-          {/* A tall screen keeps room for two messages, so that the badge and the meter stay put. */}
+          {/* A tall screen reserves space for two messages, so that the badge and the meter do not move. */}
           <View
             className={`items-center justify-end gap-1.5 pb-1 pt-2 ${isCompact ? 'min-h-[50px]' : 'min-h-[96px]'}`}
           >

@@ -51,12 +51,12 @@ export function EditorHeaderActions({ draft, onSplit }: EditorHeaderActionsProps
 
   function showMenu(): void {
     Keyboard.dismiss();
-    const duplicate = (): void => void runWithErrorToast(duplicateScript);
+    const handleDuplicate = (): void => void runWithErrorToast(duplicateScript);
     showDialog({
       title: draft.getTitle(),
       items: [
         { icon: 'scissors', label: t('editor.split'), onPress: onSplit },
-        { icon: 'copy', label: t('editor.duplicate'), onPress: duplicate },
+        { icon: 'copy', label: t('editor.duplicate'), onPress: handleDuplicate },
         { icon: 'trash', label: t('common.delete'), isDestructive: true, onPress: confirmDeletion },
       ],
     });

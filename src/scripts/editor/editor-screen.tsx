@@ -8,11 +8,16 @@ import { useQuery } from '../../components/use-query';
 import { useTranslation } from '../../i18n/use-translation';
 import { useAppServices } from '../../services/app-services';
 import type { Repository } from '../../storage/repository';
+import { ThemeScope, useTheme } from '../../theme/theme-scope';
 import { createScript } from '../create-script';
 import { ScriptForm } from './script-form';
 
+/** The controls around the script cannot scroll, so only the script's own text grows further. */
+const MAX_FONT_SCALE = 1.3;
+
 export function EditorScreen({ scriptId }: { scriptId: string }): ReactNode {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   const services = useAppServices();
   const isNew = scriptId === NEW_SCRIPT_ID;
   const query = useQuery(
@@ -36,5 +41,9 @@ export function EditorScreen({ scriptId }: { scriptId: string }): ReactNode {
       />
     );
   }
-  return <ScriptForm script={query.data} isStored={!isNew} />;
+  return (
+    <ThemeScope scheme={scheme} maxFontScale={MAX_FONT_SCALE}>
+      <ScriptForm script={query.data} isStored={!isNew} />
+    </ThemeScope>
+  );
 }

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
@@ -19,6 +19,7 @@ import { estimateDurationMs } from '../../prompter/pace';
 import { parseScript } from '../../prompter/parse-script';
 import { MAX_TAKE_MS } from '../../recording/limits';
 import type { Script } from '../../storage/models';
+import { DEFAULT_MAX_FONT_SCALE } from '../../theme/theme-scope';
 import { MAX_BODY_LENGTH } from '../text-limits';
 import { EditorHeaderActions } from './editor-header-actions';
 import { ScriptStatistics } from './script-statistics';
@@ -28,7 +29,7 @@ import { useTextEdits } from './use-text-edits';
 import { useTypingState } from './use-typing-state';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_BODY_LENGTH;
-/** While typing in less than these heights, the pace card and then the statistics make room. */
+/** While typing in less than these heights, the pace card and then the statistics are hidden. */
 const MIN_HEIGHTS = { paceCard: 560, statistics: 300 };
 
 export function ScriptForm({ script, isStored }: { script: Script; isStored: boolean }): ReactNode {
@@ -70,11 +71,7 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
       keyboardVerticalOffset={headerHeight - bottom}
       style={{ flex: 1 }}
     >
-      <Stack.Screen
-        options={{
-          headerRight: () => <EditorHeaderActions draft={draft} onSplit={edits.splitSentences} />,
-        }}
-      />
+      <EditorHeaderActions draft={draft} onSplit={edits.splitSentences} />
       <View
         className="flex-1 gap-2.5 px-4"
         style={{ paddingBottom: bottom + 12 }}
@@ -82,7 +79,7 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
       >
         <TitleField
           title={title}
-          maxRowCount={height < MIN_HEIGHTS.paceCard ? 1 : 3}
+          maxRowCount={isCompact ? 1 : 3}
           onChangeText={edits.changeTitle}
           {...focusHandlers}
         />
@@ -97,6 +94,7 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
             label={t('editor.bodyLabel')}
             placeholder={t('editor.bodyPlaceholder')}
             variant="reading"
+            maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
             value={body}
             onChangeText={edits.changeBody}
             className="flex-1 px-4 py-3"

@@ -15,7 +15,7 @@ export function ScriptStatistics({ parsed, durationMs }: ScriptStatisticsProps):
     ? t('editor.characterCount', { count: parsed.cjk.characterCount })
     : t('editor.wordCount', { count: Math.round(parsed.wordCount) });
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1">
       <Badge
         icon="listNumbers"
         isIconFilled={false}

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getTakeRoute } from '../../components/routes';
-import { ScoreRing } from '../../components/score-ring';
+import { NO_SCORE, ScoreRing } from '../../components/score-ring';
 import { Thumbnail } from '../../components/thumbnail';
 import { Badge } from '../../components/ui/badge';
 import { Text } from '../../components/ui/text';
@@ -50,7 +50,7 @@ export const TakeRow = memo(function TakeRow({ take }: { take: TakeSummary }): R
       </View>
       <ScoreRing score={totalScore} size={48} strokeWidth={4} trackColor="surface-3" durationMs={0}>
         <Text variant="headline" allowFontScaling={false}>
-          {take.grade ?? '—'}
+          {take.grade ?? NO_SCORE}
         </Text>
       </ScoreRing>
     </Touchable>

@@ -88,7 +88,7 @@ export function BestMoments({ take, highlights, playback }: BestMomentsProps): R
   const isPlayingAll = useStore(playback.store, ({ queue }) => queue.length > 0);
   const canPlay = useStore(playback.store, ({ status }) => status !== 'error');
   const line = current?.scriptLine;
-  // Room for a line of two rows is kept, so that the scores do not move as moments play.
+  // Space for a line of two rows is reserved, so that the scores do not move as moments play.
   const hasScriptLines = highlights.some(({ scriptLine }) => scriptLine !== null);
 
   return (

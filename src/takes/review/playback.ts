@@ -6,7 +6,7 @@ import type { Highlight } from '../../storage/models';
 /** A player can report a position slightly before the one it was sent to. */
 const SEEK_TOLERANCE_MS = 100;
 
-export type TimeRange = Pick<Highlight, 'startMs' | 'endMs'>;
+type TimeRange = Pick<Highlight, 'startMs' | 'endMs'>;
 
 export type PlaybackState = {
   status: 'loading' | 'ready' | 'error';
@@ -45,6 +45,7 @@ export function createPlayback(player: VideoPlayer, hasFile: boolean): Playback 
   }));
   let hasPendingSeek = false;
   let hasReachedEnd = false;
+  let isBuffering = false;
   // An update from before a seek can arrive after it, and must not end the new range.
   let hasEnteredRange = false;
 
@@ -80,6 +81,7 @@ export function createPlayback(player: VideoPlayer, hasFile: boolean): Playback 
   }
 
   function handleStatus(status: VideoPlayerStatus): void {
+    isBuffering = status === 'loading';
     if (status === 'error') store.setState({ status: 'error', isPlaying: false, queue: [] });
     if (status !== 'readyToPlay' || store.getState().status !== 'loading') return;
 
@@ -88,6 +90,13 @@ export function createPlayback(player: VideoPlayer, hasFile: boolean): Playback 
     const { positionMs, isPlaying } = store.getState();
     if (hasPendingSeek) movePlayhead(positionMs);
     if (isPlaying) player.play();
+  }
+
+  function handlePlaying(isPlaying: boolean): void {
+    // The system's full-screen controls can restart a video that has ended.
+    if (isPlaying) hasReachedEnd = false;
+    // Android reports "not playing" while a seek buffers.
+    if (isPlaying || !isBuffering) store.setState({ isPlaying });
   }
 
   function handlePosition(positionMs: number): void {
@@ -120,7 +129,7 @@ export function createPlayback(player: VideoPlayer, hasFile: boolean): Playback 
     connect() {
       const subscriptions = [
         player.addListener('statusChange', ({ status }) => handleStatus(status)),
-        player.addListener('playingChange', ({ isPlaying }) => store.setState({ isPlaying })),
+        player.addListener('playingChange', ({ isPlaying }) => handlePlaying(isPlaying)),
         player.addListener('timeUpdate', ({ currentTime }) => handlePosition(currentTime * 1000)),
         player.addListener('playToEnd', handleEnd),
       ];

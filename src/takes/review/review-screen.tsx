@@ -67,20 +67,14 @@ export function ReviewScreen({ takeId }: { takeId: string }): ReactNode {
   const { take, highlights } = query.data;
   return (
     <>
-      <Stack.Screen
-        options={{
-          title: take.scriptTitle ?? t('common.noScript'),
-          headerRight: () => (
-            <HeaderActions>
-              <IconButton
-                icon="trash"
-                label={t('review.deleteLabel')}
-                onPress={() => confirmDeletion(take)}
-              />
-            </HeaderActions>
-          ),
-        }}
-      />
+      <Stack.Screen options={{ title: take.scriptTitle ?? t('common.noScript') }} />
+      <HeaderActions>
+        <IconButton
+          icon="trash"
+          label={t('review.deleteLabel')}
+          onPress={() => confirmDeletion(take)}
+        />
+      </HeaderActions>
       <TakeReview take={take} highlights={highlights} />
     </>
   );

@@ -7,7 +7,7 @@ import { CATEGORIES } from '../../analysis/weights';
 import { CATEGORY_ICONS } from '../../components/domain-icons';
 import { ScoreBar } from '../../components/score-bar';
 import { ScoreChange } from '../../components/score-change';
-import { ScoreRing } from '../../components/score-ring';
+import { NO_SCORE, ScoreRing } from '../../components/score-ring';
 import { Icon } from '../../components/ui/icon';
 import { Text } from '../../components/ui/text';
 import { Touchable } from '../../components/ui/touchable';
@@ -17,7 +17,6 @@ import { getScoreTone } from '../../theme/tones';
 import { ScoreExplanation } from './score-explanation';
 
 const FILL_MS = 600;
-const NO_SCORE = '—';
 
 type CategoryBarProps = {
   take: TakeSummary;

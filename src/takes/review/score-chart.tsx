@@ -57,13 +57,13 @@ export function ScoreChart({ playback, ...plotProps }: ScoreChartProps): ReactNo
   );
 
   const gesture = useMemo(() => {
-    const seek = ({ x }: { x: number }): void => playback.seekTo(scale.getTimeMs(x));
+    const seekToTouch = ({ x }: { x: number }): void => playback.seekTo(scale.getTimeMs(x));
     const pan = Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-      .onUpdate(seek);
-    const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(seek);
+      .onUpdate(seekToTouch);
+    const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(seekToTouch);
     return Gesture.Race(pan.withTestId('chart-drag'), tap.withTestId('chart-tap'));
   }, [playback, scale]);
 

@@ -29,7 +29,11 @@ export function ScoreExplanation({
 
   return (
     <SlideIn distance={6}>
-      <View aria-live="polite" className="mb-2 mt-1 gap-1.5 rounded-field bg-background p-3">
+      <View
+        collapsable={false}
+        aria-live="polite"
+        className="mb-2 mt-1 gap-1.5 rounded-field bg-background p-3"
+      >
         <Text variant="overline" color="on-surface-variant">
           {t(`categories.${category}`)}
         </Text>

@@ -33,6 +33,7 @@ function Scrubber({ playback, durationMs }: PlayerProps): ReactNode {
       </Text>
       <Slider
         label={t('review.position')}
+        valueText={formatTimestamp(positionMs)}
         value={positionMs}
         minimum={0}
         maximum={Math.max(1, durationMs)}

@@ -93,7 +93,6 @@ export function TakeReview({ take, highlights }: TakeReviewProps): ReactNode {
         height={clamp(size.height - FIRST_SCREEN_CONTENT_HEIGHT, minimum, maximum)}
       />
       <FlatList
-        testID="review-content"
         data={details?.events}
         keyExtractor={({ tMs, role }) => `${tMs}:${role}`}
         renderItem={({ item }) => <CoachingNote event={item} playback={playback} />}
