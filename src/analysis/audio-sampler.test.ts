@@ -31,6 +31,10 @@ test.each([
   expect(sampleAudio(PAUSE, PAUSE, windows).at(-1)?.voiced).toBe(expected);
 });
 
+test('room tone in the hangover of a word is not a voiced sample', () => {
+  expect(sampleAudio(PAUSE, PAUSE, buildSpeech(-8), PAUSE).at(-1)?.voiced).toBe(false);
+});
+
 test.each([
   [-45, false],
   [-44.9, true],

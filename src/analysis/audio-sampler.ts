@@ -26,10 +26,12 @@ export function createAudioSampler(): AudioSampler {
   let recentPeaks: number[] = [];
   let peakDbfs = SILENCE_DBFS;
   let voicedWindowCount = 0;
+  let hasOnset = false;
 
   function restartSample(): void {
     peakDbfs = SILENCE_DBFS;
     voicedWindowCount = 0;
+    hasOnset = false;
   }
 
   return {
@@ -40,6 +42,7 @@ export function createAudioSampler(): AudioSampler {
       if (isValid) peakDbfs = Math.max(peakDbfs, level.peakDbfs);
       const voiced = voiceDetector.addWindow(isValid ? level.rmsDbfs : null);
       if (voiced) voicedWindowCount++;
+      hasOnset ||= voiceDetector.isOnset();
       return voiced;
     },
 
@@ -48,7 +51,8 @@ export function createAudioSampler(): AudioSampler {
       const sample = {
         peakDbfs: peakDbfs > SILENCE_DBFS ? peakDbfs : null,
         levelDbfs: Math.max(...recentPeaks),
-        voiced: voicedWindowCount >= MIN_VOICED_WINDOW_COUNT,
+        // The hangover alone is room tone, whose peak would widen the loudness spread.
+        voiced: hasOnset && voicedWindowCount >= MIN_VOICED_WINDOW_COUNT,
         noisy: (voiceDetector.getNoiseFloor() ?? SILENCE_DBFS) > MAX_NOISE_FLOOR_DBFS,
       };
       restartSample();

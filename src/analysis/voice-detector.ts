@@ -14,6 +14,8 @@ const HANGOVER_WINDOW_COUNT = 3;
 type VoiceDetector = {
   /** Takes the RMS of the next window, or null for a missing one. Returns whether it is voiced. */
   addWindow: (rmsDbfs: number | null) => boolean;
+  /** Whether the latest window was loud enough itself, rather than voiced by the hangover. */
+  isOnset: () => boolean;
   /** The lowest RMS among the unvoiced windows of the last 10 s, or null when there is none. */
   getNoiseFloor: () => number | null;
 };
@@ -47,6 +49,8 @@ export function createVoiceDetector(): VoiceDetector {
       unvoicedLevels[slot] = voiced ? Infinity : level;
       return voiced;
     },
+
+    isOnset: () => lastOnsetIndex === windowIndex,
 
     getNoiseFloor() {
       const floor = Math.min(...unvoicedLevels);
