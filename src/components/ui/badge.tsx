@@ -6,6 +6,9 @@ import { Icon } from './icon';
 import type { IconName } from './icons';
 import { Text } from './text';
 
+/** A badge cannot wrap, and shares its row with text that needs the width. */
+const MAX_FONT_SCALE = 1.3;
+
 type BadgeProps = {
   label: string;
   tone?: Tone;
@@ -29,7 +32,7 @@ export function Badge({
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}
     >
       {icon && <Icon name={icon} size={14} color={content} isFilled={isIconFilled} />}
-      <Text variant="tag" color={content}>
+      <Text variant="tag" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </View>

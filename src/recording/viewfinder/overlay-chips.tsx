@@ -28,7 +28,13 @@ function OverlayChip({ overlay, hasIcon }: { overlay: Overlay; hasIcon: boolean 
         className={`min-h-8 flex-row items-center justify-center gap-1 rounded-full px-3 ${isOn ? 'bg-on-accent-container' : 'bg-panel'}`}
       >
         {hasIcon && <Icon name={OVERLAY_ICONS[overlay]} size={14} color={color} />}
-        <Text variant="tag" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="tag"
+          color={color}
+          numberOfLines={1}
+          allowFontScaling={false}
+          className="shrink"
+        >
           {t(`camera.chips.${overlay}`)}
         </Text>
       </View>

@@ -39,7 +39,7 @@ function CategoryBar({ take, category, isExpanded, onPress }: CategoryBarProps):
       accessibilityHint={t('review.explainHint')}
       disabled={!isReady}
       onPress={onPress}
-      className="min-h-11 justify-center gap-1"
+      className="min-h-11 justify-center gap-1 py-1"
     >
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         <Icon name={CATEGORY_ICONS[category]} size={16} color={color} />

@@ -20,8 +20,8 @@ import { TakePlayer } from './take-player';
 import { TakeStatus } from './take-status';
 import { usePlayback } from './use-playback';
 
-/** The player gets the height that the moments, the scores and the action bar leave. */
-const FIRST_SCREEN_CONTENT_HEIGHT = 480;
+/** The player gets the height that the moments, the scores, the fix and the action bar leave. */
+const FIRST_SCREEN_CONTENT_HEIGHT = 516;
 const PLAYER_HEIGHT = { minimum: 180, maximum: 340 };
 const MIN_WIDTH_FOR_ICONS = 380;
 
