@@ -158,6 +158,8 @@ test('deletes a script by swiping its row', async () => {
   await page.mouse.down();
   await page.mouse.move(x + 100, y + height / 2, { steps: 10 });
   await page.mouse.up();
+  // The row has to stay open after it settles.
+  await page.waitForTimeout(1000);
   await app.getText('common.delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 

@@ -1,8 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTranslation } from '../../i18n/use-translation';
 import { Icon } from './icon';
@@ -20,34 +18,25 @@ type SwipeRowProps = {
 /** A card that reveals a Delete button when swiped. A tap on a swiped card only closes it. */
 export function SwipeRow(props: SwipeRowProps): ReactNode {
   const { t } = useTranslation();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const isOpen = useRef(false);
-  // True from the start of a drag until the row settles, so that releasing it is not a tap.
-  const isMoving = useRef(false);
+  // True from the start of a swipe until the row has closed, so that releasing it is not a tap.
+  const isSwiped = useRef(false);
 
   function handlePress(action: () => void): void {
-    if (isMoving.current) return;
-    if (isOpen.current) swipeable.current?.close();
-    else action();
+    if (!isSwiped.current) action();
   }
 
   return (
     <ReanimatedSwipeable
-      ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isMoving.current = true)}
-      onSwipeableCloseStartDrag={() => (isMoving.current = true)}
-      onSwipeableWillOpen={() => (isOpen.current = true)}
-      onSwipeableWillClose={() => (isOpen.current = false)}
-      onSwipeableOpen={() => (isMoving.current = false)}
-      onSwipeableClose={() => (isMoving.current = false)}
-      renderRightActions={() => (
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
           // Screen readers delete through the row's accessibility action.
           aria-hidden
           focusable={false}
           onPress={() => {
-            swipeable.current?.close();
+            swipeable.close();
             props.onDelete();
           }}
           className="ml-2 min-w-20 items-center justify-center gap-1 rounded-card bg-danger px-3"

@@ -63,7 +63,9 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
   }
 
   const notice = getNotice();
-  const isCompact = isTyping && height < MIN_HEIGHTS.paceCard;
+  const isShort = height < MIN_HEIGHTS.paceCard;
+  const isCompact = isTyping && isShort;
+  const maxTitleRowCount = isShort ? 2 : 3;
 
   return (
     <KeyboardAvoidingView
@@ -79,7 +81,7 @@ export function ScriptForm({ script, isStored }: { script: Script; isStored: boo
       >
         <TitleField
           title={title}
-          maxRowCount={isCompact ? 1 : 3}
+          maxRowCount={isCompact ? 1 : maxTitleRowCount}
           onChangeText={edits.changeTitle}
           {...focusHandlers}
         />
