@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -25,7 +25,11 @@ const STATUS_APPEARANCE = {
 
 type EditorHeaderActionsProps = { draft: ScriptDraft; onSplit: () => void };
 
-export function EditorHeaderActions({ draft, onSplit }: EditorHeaderActionsProps): ReactNode {
+/** Memoized, since each render updates the native header and the form renders on every keystroke. */
+export const EditorHeaderActions = memo(function EditorHeaderActions({
+  draft,
+  onSplit,
+}: EditorHeaderActionsProps): ReactNode {
   const { t } = useTranslation();
   const services = useAppServices();
   const status = useStore(draft.store, (state) => state.status);
@@ -80,4 +84,4 @@ export function EditorHeaderActions({ draft, onSplit }: EditorHeaderActionsProps
       />
     </HeaderActions>
   );
-}
+});

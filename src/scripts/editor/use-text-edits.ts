@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { NoticeProps } from '../../components/ui/notice';
 import { formatNumber } from '../../i18n/format';
+import type { Language } from '../../i18n/languages';
+import type { Translate } from '../../i18n/translate';
 import { useTranslation } from '../../i18n/use-translation';
 import { splitLines } from '../../prompter/lines';
 import { splitIntoSentences } from '../../prompter/sentences';
@@ -12,14 +14,13 @@ type TextEdits = {
   changeTitle: (title: string) => void;
   changeBody: (body: string) => void;
   splitSentences: () => void;
-  /** What the last edit has to tell the user. The next edit replaces it. */
-  notice: NoticeProps | null;
 };
 
-export function useTextEdits(draft: ScriptDraft): TextEdits {
-  const { t, language } = useTranslation();
-  const [notice, setNotice] = useState<NoticeProps | null>(null);
-
+function createTextEdits(
+  draft: ScriptDraft,
+  { t, language }: { t: Translate; language: Language },
+  setNotice: (notice: NoticeProps | null) => void,
+): TextEdits {
   function createLimitNotice(
     key: 'titleLimit' | 'bodyLimit' | 'splitTooLong',
     limit: number,
@@ -54,5 +55,13 @@ export function useTextEdits(draft: ScriptDraft): TextEdits {
     }
   }
 
-  return { changeTitle, changeBody, splitSentences, notice };
+  return { changeTitle, changeBody, splitSentences };
+}
+
+/** `notice` is what the last edit has to tell the user. The functions keep their identity. */
+export function useTextEdits(draft: ScriptDraft): TextEdits & { notice: NoticeProps | null } {
+  const translation = useTranslation();
+  const [notice, setNotice] = useState<NoticeProps | null>(null);
+  const edits = useMemo(() => createTextEdits(draft, translation, setNotice), [draft, translation]);
+  return { ...edits, notice };
 }
