@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { formatCharacterPace } from '../i18n/format';
 import { useTranslation } from '../i18n/use-translation';
 import { MAX_WPM, MIN_WPM } from '../prompter/pace';
 import { PaceSlider, type PaceSliderProps } from './pace-slider';
@@ -18,12 +19,12 @@ type PaceCardProps = PaceSliderProps & {
 };
 
 export function PaceCard({ charactersPerWord, ...sliderProps }: PaceCardProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { wpm } = sliderProps;
   const description =
     charactersPerWord === undefined
       ? t(PACE_NAMES.find(({ maxWpm }) => wpm <= maxWpm)?.key ?? 'pace.fast')
-      : t('pace.charactersPerMinute', { value: Math.round(wpm * charactersPerWord) });
+      : formatCharacterPace(language, wpm, charactersPerWord);
 
   return (
     <View className="rounded-card bg-surface-1 px-4 pt-3">

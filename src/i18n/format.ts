@@ -70,3 +70,13 @@ export function formatSeconds(language: Language, seconds: number): string {
     values,
   );
 }
+
+/** States the pace of a CJK script in characters a minute. */
+export function formatCharacterPace(
+  language: Language,
+  wpm: number,
+  charactersPerWord: number,
+): string {
+  const value = Math.round(wpm * charactersPerWord);
+  return translate(language, 'pace.charactersPerMinute', { value });
+}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ROLE_ICONS } from '../components/domain-icons';
+import { PrivacyNote } from '../components/privacy-note';
 import { Button } from '../components/ui/button';
-import { Icon } from '../components/ui/icon';
 import { IconTile } from '../components/ui/icon-tile';
 import { Text } from '../components/ui/text';
 import { useLayoutSize } from '../components/ui/use-layout-size';
@@ -45,12 +45,7 @@ export function CrewIntroduction({ isAsking, onContinue }: CrewIntroductionProps
           </View>
         ))}
       </View>
-      <View className="flex-row items-center justify-center gap-2 px-1">
-        <Icon name="lockSimple" size={16} color="on-surface-variant" isFilled />
-        <Text variant="caption" color="on-surface-variant" className="shrink">
-          {t('camera.introPrivacy')}
-        </Text>
-      </View>
+      <PrivacyNote>{t('camera.introPrivacy')}</PrivacyNote>
       <Button label={t('camera.continue')} isBusy={isAsking} onPress={onContinue} />
     </View>
   );

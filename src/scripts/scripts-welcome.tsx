@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PrivacyNote } from '../components/privacy-note';
 import { getCameraRoute, getScriptRoute, NEW_SCRIPT_ID } from '../components/routes';
 import { Button } from '../components/ui/button';
-import { Icon } from '../components/ui/icon';
 import { Text } from '../components/ui/text';
 import { runWithErrorToast } from '../components/ui/toast-store';
 import { WelcomePicture } from '../components/welcome-picture';
@@ -57,12 +57,7 @@ export function ScriptsWelcome({ pictureHeight }: { pictureHeight: number | null
           onPress={() => router.navigate(getCameraRoute(null))}
         />
       </View>
-      <View className="flex-row items-center justify-center gap-1.5">
-        <Icon name="lockSimple" size={14} color="on-surface-variant" isFilled />
-        <Text variant="caption" color="on-surface-variant" className="shrink">
-          {t('scripts.privacy')}
-        </Text>
-      </View>
+      <PrivacyNote>{t('scripts.privacy')}</PrivacyNote>
     </View>
   );
 }

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { PaceSlider } from '../../components/pace-slider';
 import { Text } from '../../components/ui/text';
+import { formatCharacterPace } from '../../i18n/format';
 import { useTranslation } from '../../i18n/use-translation';
 import { useController, useRecordingState } from '../controller-context';
 
 export function PaceControl(): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { setControls, savePace, parsedScript } = useController();
   const wpm = useRecordingState(({ controls }) => controls.wpm);
   const { cjk } = parsedScript;
@@ -26,7 +27,7 @@ export function PaceControl(): ReactNode {
       <Text variant="tag" color="on-panel" className="min-w-[60px] text-right">
         {cjk === null
           ? t('pace.wpm', { wpm })
-          : t('pace.charactersPerMinute', { value: Math.round(wpm * cjk.charactersPerWord) })}
+          : formatCharacterPace(language, wpm, cjk.charactersPerWord)}
       </Text>
     </View>
   );
